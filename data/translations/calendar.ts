@@ -1,0 +1,70 @@
+import { translated } from "@/data/translations/translated";
+
+export const calendar = translated({
+  en: {
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
+    thisMonth: "Back to this month",
+    legend: {
+      period: "Period",
+      spotting: "Spotting",
+      maybe: "Maybe",
+      feelings: "Feelings",
+    },
+    spoken: {
+      today: "today",
+      none: "no flow",
+      spotting: "spotting",
+      light: "light flow",
+      medium: "medium flow",
+      heavy: "heavy flow",
+      feelings: "feelings logged",
+      maybe: "might start around now",
+      likeliest: "might start around now, Bloom's best guess",
+    },
+  },
+  nb: {
+    previousMonth: "Forrige måned",
+    nextMonth: "Neste måned",
+    thisMonth: "Tilbake til denne måneden",
+    legend: {
+      period: "Mensen",
+      spotting: "Flekker",
+      maybe: "Kanskje",
+      feelings: "Følelser",
+    },
+    spoken: {
+      today: "i dag",
+      none: "ingen blødning",
+      spotting: "småblødning",
+      light: "lett blødning",
+      medium: "middels blødning",
+      heavy: "kraftig blødning",
+      feelings: "følelser er notert",
+      maybe: "kan starte omtrent nå",
+      likeliest: "kan starte omtrent nå, Blooms beste gjetning",
+    },
+  },
+  da: {
+    previousMonth: "Forrige måned",
+    nextMonth: "Næste måned",
+    thisMonth: "Tilbage til denne måned",
+    legend: {
+      period: "Menstruation",
+      spotting: "Pletter",
+      maybe: "Måske",
+      feelings: "Følelser",
+    },
+    spoken: {
+      today: "i dag",
+      none: "ingen blødning",
+      spotting: "pletblødning",
+      light: "let blødning",
+      medium: "middel blødning",
+      heavy: "kraftig blødning",
+      feelings: "følelser er noteret",
+      maybe: "starter måske omkring nu",
+      likeliest: "starter måske omkring nu, Blooms bedste gæt",
+    },
+  },
+});

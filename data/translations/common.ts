@@ -1,0 +1,55 @@
+import { translated } from "@/data/translations/translated";
+
+export const common = translated({
+  en: {
+    tabs: {
+      today: "Today",
+      calendar: "Calendar",
+      ask: "Ask Bloom",
+      learn: "Learn",
+    },
+    and: "and",
+    back: "Back",
+    close: "Close",
+    cancel: "Cancel",
+    yes: "Yes",
+    no: "No",
+    tryAgain: "Try again",
+    days_one: "{{count}} day",
+    days_other: "{{count}} days",
+  },
+  nb: {
+    tabs: {
+      today: "I dag",
+      calendar: "Kalender",
+      ask: "Spør Bloom",
+      learn: "Lær",
+    },
+    and: "og",
+    back: "Tilbake",
+    close: "Lukk",
+    cancel: "Avbryt",
+    yes: "Ja",
+    no: "Nei",
+    tryAgain: "Prøv igjen",
+    days_one: "{{count}} dag",
+    days_other: "{{count}} dager",
+  },
+  da: {
+    tabs: {
+      today: "I dag",
+      calendar: "Kalender",
+      ask: "Spørg Bloom",
+      learn: "Lær",
+    },
+    and: "og",
+    back: "Tilbage",
+    close: "Luk",
+    cancel: "Annuller",
+    yes: "Ja",
+    no: "Nej",
+    tryAgain: "Prøv igen",
+    days_one: "{{count}} dag",
+    days_other: "{{count}} dage",
+  },
+});

@@ -1,0 +1,130 @@
+import { translated } from "@/data/translations/translated";
+
+export const log = translated({
+  en: {
+    flow: {
+      title: "Flow",
+      none: "None",
+      spotting: "Spotting",
+      light: "Light",
+      medium: "Medium",
+      heavy: "Heavy",
+    },
+    mood: {
+      title: "Mood",
+      happy: "Happy",
+      calm: "Calm",
+      sad: "Sad",
+      cranky: "Cranky",
+      anxious: "Anxious",
+    },
+    body: {
+      title: "Body",
+      cramps: "Cramps",
+      headache: "Headache",
+      tired: "Tired",
+      bloated: "Bloated",
+      tenderChest: "Tender chest",
+      acne: "Acne",
+      backAche: "Back ache",
+    },
+    previousDay: "Previous day",
+    nextDay: "Next day",
+    clear: "Clear this day",
+    periodDay: "Day {{day}} of your period",
+    howWasIt: "How was this day?",
+    savedAtOnce: "Each tap is saved right away.",
+    future: {
+      title: "This day hasn't come yet",
+      text: "You can log it when it's here.",
+      inWindow:
+        "Your period might start around this day. You can log it when it's here.",
+    },
+    readOnly:
+      "The free trial has ended. Your logs are still here, and changing them needs a subscription.",
+  },
+  nb: {
+    flow: {
+      title: "Blødning",
+      none: "Ingen",
+      spotting: "Flekker",
+      light: "Lett",
+      medium: "Middels",
+      heavy: "Kraftig",
+    },
+    mood: {
+      title: "Humør",
+      happy: "Glad",
+      calm: "Rolig",
+      sad: "Trist",
+      cranky: "Irritert",
+      anxious: "Urolig",
+    },
+    body: {
+      title: "Kropp",
+      cramps: "Menssmerter",
+      headache: "Hodepine",
+      tired: "Sliten",
+      bloated: "Oppblåst",
+      tenderChest: "Ømme bryster",
+      acne: "Kviser",
+      backAche: "Vondt i ryggen",
+    },
+    previousDay: "Forrige dag",
+    nextDay: "Neste dag",
+    clear: "Tøm denne dagen",
+    periodDay: "Dag {{day}} av mensen",
+    howWasIt: "Hvordan var denne dagen?",
+    savedAtOnce: "Hvert trykk lagres med en gang.",
+    future: {
+      title: "Denne dagen har ikke kommet ennå",
+      text: "Du kan notere når den er her.",
+      inWindow:
+        "Mensen kan starte rundt denne dagen. Du kan notere når dagen er her.",
+    },
+    readOnly:
+      "Prøvetiden er over. Notatene dine er her fortsatt, men du trenger et abonnement for å endre dem.",
+  },
+  da: {
+    flow: {
+      title: "Blødning",
+      none: "Ingen",
+      spotting: "Pletter",
+      light: "Let",
+      medium: "Middel",
+      heavy: "Kraftig",
+    },
+    mood: {
+      title: "Humør",
+      happy: "Glad",
+      calm: "Rolig",
+      sad: "Ked af det",
+      cranky: "Irriteret",
+      anxious: "Urolig",
+    },
+    body: {
+      title: "Krop",
+      cramps: "Kramper",
+      headache: "Hovedpine",
+      tired: "Træt",
+      bloated: "Oppustet",
+      tenderChest: "Ømme bryster",
+      acne: "Bumser",
+      backAche: "Ondt i ryggen",
+    },
+    previousDay: "Forrige dag",
+    nextDay: "Næste dag",
+    clear: "Ryd denne dag",
+    periodDay: "Dag {{day}} af din menstruation",
+    howWasIt: "Hvordan var denne dag?",
+    savedAtOnce: "Hvert tryk gemmes med det samme.",
+    future: {
+      title: "Denne dag er ikke kommet endnu",
+      text: "Du kan notere, når den er her.",
+      inWindow:
+        "Din menstruation starter måske omkring denne dag. Du kan notere, når dagen er her.",
+    },
+    readOnly:
+      "Prøvetiden er slut. Dine noter er her stadig, men det kræver et abonnement at ændre dem.",
+  },
+});
