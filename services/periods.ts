@@ -14,9 +14,9 @@ export type Period = {
 const LOOK_BACK_DAYS = 2;
 const OPENING_DAYS = 10;
 
-/** Which day of a cycle this is. The start is day 1. */
+/** Which day of a cycle this is: at least 1, as travel can put a start in tomorrow. */
 export function dayOfCycle(start: Day, day: Day): number {
-  return daysFrom(start, day) + 1;
+  return Math.max(1, daysFrom(start, day) + 1);
 }
 
 export function isInOpeningDays(start: Day, day: Day): boolean {
