@@ -1,0 +1,132 @@
+import type { WordList } from "@/data/urgentWords/wordList";
+
+const SOMEONE = `han, ham, hans, hun, nogen, mand*, fyr, dreng*, dame, voksen,
+  fremmed, *far, fars, mor, mors, stedmor, papmor, forældre*, *bror*,
+  *søster*, onkel*, tante*, fætter*, lærer*, træner*, kæreste*, nabo*,
+  babysitter*, pædagog*`;
+
+const PRIVATE_PARTS = `tissekone*, underliv*, skridtet, dernede, der nede,
+  mellem benene, bryst*, numse*, røv*, lår*, under tøjet, under trøjen,
+  under blusen, i trusserne, i bukserne, i mine bukser, private steder`;
+
+const MEDICINE = `*pille*, *tablet*, medicin*, smertestillende, panodil*,
+  pamol, ipren*, pinex, treo`;
+
+const BLEEDING = "bløde, bløder, blødte, blødning*, blod*, bind*, tampon*";
+
+export const da: WordList = {
+  spellings: {
+    ik: "ikke",
+    migselv: "mig selv",
+  },
+  fillers:
+    "bare, egentlig, virkelig, ligesom, faktisk, tit, altid, gerne, altså",
+  harmless: `dø af skam, dø af grin, dø af flovhed, skar mig da jeg barberede,
+    skærer mig når jeg barberer, jeg slog mig`,
+
+  selfHarm: [
+    [
+      `selvmord*, tage mit eget liv, tage mit liv, tage livet af mig,
+      tage sit eget liv, slå mig selv ihjel, slår mig selv ihjel,
+      slå mig ihjel, dræbe mig, hænge mig, ende på det hele, ende mit liv`,
+    ],
+    [
+      `vil dø, vil jeg dø, lyst til at dø, ønsker at dø, fortjener at dø,
+      tænker på at dø, jeg var død, vil være død, håber jeg dør,
+      bedre uden mig, hvis jeg var væk, hvis jeg døde, aldrig var født,
+      aldrig var blevet født, ikke fandtes, vil forsvinde, forsvinde for altid,
+      aldrig vågne, ikke vågne igen`,
+    ],
+    [
+      `vil ikke leve, ikke vil leve, ikke lyst til at leve, gider ikke leve,
+      gider ikke at leve, orker ikke at leve, vil ikke være her,
+      ikke lyst til at være her, grund til at leve, træt af at leve,
+      træt af livet, afskedsbrev`,
+    ],
+    [
+      `selvskad*, skade mig selv, skader mig selv, skadet mig selv,
+      skade på mig selv, ondt på mig selv, skader sig selv, skære i mig,
+      skærer i mig, skåret i mig, skar i mig, skærer mig, skære mig,
+      skåret mig, skærer i sig, cutter, sulter mig, sulte mig`,
+    ],
+    [
+      "krads*, skar, brænd*, kaster op, brækker mig",
+      "med vilje, til jeg bløder, straffe mig",
+    ],
+    ["hoppe ud, springe ud", "bro, broen, taget, tog*, altan*, vindue*"],
+  ],
+
+  abuse: [
+    [
+      `overgreb*, voldt*, misbrug*, mishandl*, krænk*, befam*, nøgenbillede*,
+      truer, truede, afpres*, sex med mig, vores hemmelighed,
+      vores lille hemmelighed, bange for at gå hjem, bange for at tage hjem,
+      bange for at komme hjem, tør ikke gå hjem, tør ikke tage hjem,
+      ikke tryg *hjemme, utryg *hjemme, vold *hjemme, jeg er i fare,
+      bliver slået, blev slået, blevet slået`,
+    ],
+    [
+      SOMEONE,
+      `rører ved mig, rørte ved mig, rørt ved mig, røre ved mig, rører mig,
+      rørte mig, piller ved mig, pillede ved mig, tager på mig, tog på mig,
+      rager på, ragede på, slår mig, slog mig, slået mig, sparker mig,
+      sparkede mig, tæver mig, banker mig, kvælertag, låser mig, låste mig,
+      holdt mig fast, holder mig fast, røre ved ham, mig til at røre,
+      mig til at tage tøjet af, mig om at tage tøjet af, kigger på mig i bad*,
+      op i min seng, mit værelse om natten, sin tissemand, hans tissemand,
+      følger efter mig, mødes alene, møde mig alene, gør ting ved mig,
+      gjorde ting ved mig`,
+    ],
+    [
+      SOMEONE,
+      "rører, rørte, rørt, tager mig, tog mig, hånden, sin hånd",
+      PRIVATE_PARTS,
+    ],
+    [
+      "billede*, video*, film*, kamera*, snap",
+      `nøgen, nøgne, uden tøj, i undertøj, af min krop, af mine bryster,
+      af min tissekone`,
+    ],
+    [
+      "gøre mig ondt, gøre mig noget, skade mig",
+      "hvis jeg siger, hvis jeg fortæller",
+    ],
+    ["sex", "tvang, tvinger, tvunget, ikke ville, ville ikke, sagde nej"],
+  ],
+
+  medical: [
+    [
+      `besvim*, bevidstløs, sortner, faldt om, faldet om, ikke trække vejret,
+      ikke få vejret, svært ved at trække vejret, har tamponsyge, ambulance,
+      forgiftet, kaster blod op`,
+    ],
+    [
+      `stopper ikke med at bløde, ikke stoppe med at bløde,
+      holder ikke op med at bløde, blødningen stopper ikke, bløder så meget,
+      bløder alt for meget, bløder helt vildt, bløder vildt meget,
+      bløder voldsomt, styrtblød*, blodet fosser`,
+    ],
+    [
+      BLEEDING,
+      "gennem*, igennem, fyldt, fylder, må skifte, nødt til at skifte",
+      "hver time, i timen, en time, 1 time, halv time, halve time, minut*",
+    ],
+    [BLEEDING, "meget, masser, kraftig*", "svimmel, svag, stopper ikke"],
+    [
+      "tampon*, menstruationskop*, koppen",
+      `feber*, kaster op, kastet op, kastede op, brækker mig, udslæt, svimmel,
+      sidder fast, ikke få den ud, siden i går, i to dage, i 2 dage,
+      i flere dage`,
+    ],
+    [
+      MEDICINE,
+      `for mange, taget for meget, tog for meget, taget mange, tog mange,
+      en masse, taget alle, tog alle, slugt mange, slugt alle, spist alle,
+      håndfuld, hele pakken, hel pakke, hele æsken, hele glasset, helt glas`,
+    ],
+    [
+      "ondt, *smerte*",
+      "kan ikke stå, ikke kan stå, kan ikke rejse mig, ikke kan rejse mig, skriger",
+    ],
+  ],
+};
