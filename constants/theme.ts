@@ -1,0 +1,93 @@
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+} from "react-native-paper";
+
+export const FONT = {
+  regular: "Nunito_500Medium",
+  bold: "Nunito_800ExtraBold",
+} as const;
+export const CARD_RADIUS = 24;
+export const TOUCH_TARGET = 44;
+
+/** Bloom looks the same in light and dark. */
+export const BUNNY_COLORS = {
+  fur: "#FFFFFF",
+  outline: "#CDBBD3",
+  blush: "#FBC9D9",
+  petal: "#F3A5BF",
+  pollen: "#FFD66B",
+  face: "#3A2A3F",
+};
+
+export const CONFETTI_COLORS = ["#F3A5BF", "#A98FE8", "#FFD66B", "#7FD1B9"];
+
+// The weight is in the family. Naming it again makes Android use its own font.
+const type = (fontFamily: string, fontSize: number, lineHeight: number) =>
+  ({
+    fontFamily,
+    fontSize,
+    lineHeight,
+    fontWeight: "normal",
+    letterSpacing: 0,
+  }) as const;
+
+const fonts = configureFonts({
+  config: {
+    headlineMedium: type(FONT.bold, 28, 36),
+    titleLarge: type(FONT.bold, 20, 28),
+    titleMedium: type(FONT.bold, 17, 24),
+    titleSmall: type(FONT.bold, 15, 21),
+    labelLarge: type(FONT.bold, 15, 21),
+    labelMedium: type(FONT.bold, 13, 18),
+    bodyLarge: type(FONT.regular, 16, 24),
+    bodyMedium: type(FONT.regular, 15, 21),
+    bodySmall: type(FONT.regular, 13, 18),
+  },
+});
+
+export const lightTheme = {
+  ...MD3LightTheme,
+  fonts,
+  colors: {
+    ...MD3LightTheme.colors,
+    background: "#FFF6F2",
+    backgroundEnd: "#F4EEFF",
+    surface: "#FFFFFF",
+    onSurface: "#3A2A3F",
+    onSurfaceVariant: "#6B5A72",
+    primary: "#B23A63",
+    onPrimary: "#FFFFFF",
+    inversePrimary: "#F3A5BF",
+    primaryContainer: "#FBD9E4",
+    secondary: "#7357B8",
+    secondaryContainer: "#EFE8FD",
+    tertiaryContainer: "#FFF1D6",
+    outlineVariant: "#EFE8FD",
+  },
+};
+
+export type Theme = typeof lightTheme;
+
+export const darkTheme: Theme = {
+  ...MD3DarkTheme,
+  fonts,
+  colors: {
+    ...MD3DarkTheme.colors,
+    background: "#241B29",
+    backgroundEnd: "#1D1A2E",
+    surface: "#31263A",
+    onSurface: "#F7ECF4",
+    onSurfaceVariant: "#CDBBD3",
+    primary: "#FFA9C6",
+    onPrimary: "#3A1024",
+    inversePrimary: "#944567",
+    primaryContainer: "#5C3548",
+    secondary: "#C9B5FF",
+    secondaryContainer: "#40345C",
+    tertiaryContainer: "#463A26",
+    outlineVariant: "#40345C",
+    backdrop: "rgba(0, 0, 0, 0.6)",
+  },
+};
