@@ -1,0 +1,1 @@
+export const DEV_ASK_PORT = 8787;
