@@ -16,9 +16,15 @@ jest.mock("expo-crypto", () => {
   };
 });
 
-jest.mock("expo-haptics");
-jest.mock("expo-localization");
-jest.mock("expo-screen-capture");
+jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn() }));
+jest.mock("expo-localization", () => ({
+  getCalendars: jest.fn(),
+  getLocales: jest.fn(),
+  useLocales: jest.fn(),
+}));
+jest.mock("expo-screen-capture", () => ({
+  usePreventScreenCapture: jest.fn(),
+}));
 
 // Hermes, the phones' JavaScript engine, lacks these.
 delete Intl.PluralRules;
