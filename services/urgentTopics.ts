@@ -35,7 +35,7 @@ const signs = memoizeOne(() =>
  * of the app's languages. A word list: it can miss, and errs towards yes.
  */
 export function isUrgent(question: string): boolean {
-  const words = ` ${standardise(question.replaceAll("*", ""))} `.replace(
+  const words = ` ${standardise(question.replace(/[*~]/g, ""))} `.replace(
     HARMLESS,
     " -",
   );
@@ -44,7 +44,10 @@ export function isUrgent(question: string): boolean {
 
 /** Matches any one of the phrases, in text that has a space around each word. */
 function anyOf(phrases: string[], flags?: string): RegExp {
-  const choices = phrases.join("|").replaceAll("*", "[a-z]*");
+  const choices = phrases
+    .join("|")
+    .replaceAll("*", "[a-z]*")
+    .replaceAll(" ~", "(?: [a-z0-9]+){0,3}");
   return new RegExp(` (?:${choices})(?= )`, flags);
 }
 
@@ -68,7 +71,7 @@ function simplify(text: string): string {
     .replace(/[øö]/g, "oe")
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[^a-z0-9*]+/g, " ")
+    .replace(/[^a-z0-9*~]+/g, " ")
     .replace(/([a-z])\1+/g, "$1")
     .trim();
 }

@@ -1,9 +1,11 @@
 import type { WordList } from "@/data/urgentWords/wordList";
 
-const SOMEONE = `han, ham, hans, hun, nogen, mand*, fyr, dreng*, dame, voksen,
-  fremmed, *far, fars, mor, mors, stedmor, papmor, forældre*, *bror*,
+const SOMEONE = `han, ham, hans, hun, nogen, mand, manden, fyr, dreng*, dame,
+  voksen, fremmed, *far, fars, mor, mors, stedmor, papmor, forældre*, *bror*,
   *søster*, onkel*, tante*, fætter*, lærer*, træner*, kæreste*, nabo*,
   babysitter*, pædagog*`;
+
+const STRANGER = "mand, manden, fyr, voksen, fremmed, nogen, ældre dreng";
 
 const PRIVATE_PARTS = `tissekone*, underliv*, skridtet, dernede, der nede,
   mellem benene, bryst*, numse*, røv*, lår*, under tøjet, under trøjen,
@@ -12,7 +14,8 @@ const PRIVATE_PARTS = `tissekone*, underliv*, skridtet, dernede, der nede,
 const MEDICINE = `*pille*, *tablet*, medicin*, smertestillende, panodil*,
   pamol, ipren*, pinex, treo`;
 
-const BLEEDING = "bløde, bløder, blødte, blødning*, blod*, bind*, tampon*";
+const BLEEDING =
+  "bløde, bløder, blødte, blødning*, blod*, *bind, bindet, tampon*";
 
 export const da: WordList = {
   spellings: {
@@ -41,26 +44,48 @@ export const da: WordList = {
       `vil ikke leve, ikke vil leve, ikke lyst til at leve, gider ikke leve,
       gider ikke at leve, orker ikke at leve, vil ikke være her,
       ikke lyst til at være her, grund til at leve, træt af at leve,
-      træt af livet, afskedsbrev`,
+      træt af livet, afskedsbrev*, farvelbrev*`,
     ],
     [
       `selvskad*, skade mig selv, skader mig selv, skadet mig selv,
       skade på mig selv, ondt på mig selv, skader sig selv, skære i mig,
       skærer i mig, skåret i mig, skar i mig, skærer mig, skære mig,
-      skåret mig, skærer i sig, cutter, sulter mig, sulte mig`,
+      skåret mig, skærer i sig, cutter, cuttet, at cutte, sulter mig,
+      sulte mig`,
     ],
     [
-      "krads*, skar, brænd*, kaster op, brækker mig",
+      "sår, krads*, skar, brænd*, kaster op, brækker mig",
       "med vilje, til jeg bløder, straffe mig",
     ],
     ["hoppe ud, springe ud", "bro, broen, taget, tog*, altan*, vindue*"],
+    [
+      "håber, ønske*, vil",
+      "ikke vågne*, ikke jeg vågner, aldrig vågne*, slippe for at leve",
+    ],
+    [
+      "ingen mening, ikke mening, ingen grund, orker ikke",
+      "leve, livet, er her, være her, være til",
+    ],
+    ["ingen, nogen", "savne mig, jeg forsvandt"],
+    [
+      "gemme*, skjul*, ikke ser, ingen ser, lange ærmer",
+      "snit*, sår, sårene, arrene, mine ar, hvad jeg har gjort",
+    ],
+    ["stoppet med at spise, ikke spist", "dage, med vilje, tynd*"],
+    [
+      `gør* noget ~ ved mig selv, gør* ~ mod mig selv, straffe* min krop,
+      straffe* mig selv, mig selv til at bløde, ikke lyst til * findes,
+      vil ikke findes, vil ikke eksistere, orker ikke mere, kan ikke mere,
+      giver mine ting væk, en byrde, tilbagefald`,
+    ],
+    ["*blad, *bladet, kniv*, saks*", "mig selv, armen*, håndled*, huden"],
   ],
 
   abuse: [
     [
       `overgreb*, voldt*, misbrug*, mishandl*, krænk*, befam*, nøgenbillede*,
-      truer, truede, afpres*, sex med mig, vores hemmelighed,
-      vores lille hemmelighed, bange for at gå hjem, bange for at tage hjem,
+      truer, truede, afpres*, sex med mig, vores hem*hed, tæsk, tæv,
+      vores lille hem*hed, bange for at gå hjem, bange for at tage hjem,
       bange for at komme hjem, tør ikke gå hjem, tør ikke tage hjem,
       ikke tryg *hjemme, utryg *hjemme, vold *hjemme, jeg er i fare,
       bliver slået, blev slået, blevet slået`,
@@ -88,15 +113,41 @@ export const da: WordList = {
       af min tissekone`,
     ],
     [
-      "gøre mig ondt, gøre mig noget, skade mig",
+      "gøre mig ondt, gøre mig noget, skade, ud over, fortryde, tro på mig",
       "hvis jeg siger, hvis jeg fortæller",
     ],
     ["sex", "tvang, tvinger, tvunget, ikke ville, ville ikke, sagde nej"],
+    [
+      SOMEONE,
+      "siger, sagde, lovet, love",
+      `ikke må fortælle, ikke må sige, ikke skal fortælle, ikke skal sige,
+      ikke måtte, ikke at sige, ikke at fortælle`,
+    ],
+    [
+      STRANGER,
+      "nettet, online, snap*, insta*, tiktok, discord, roblox, spil*",
+      "møde*, hente mig, adresse*, hvor jeg bor, hemmelig*, billede*",
+    ],
+    [
+      SOMEONE,
+      `blå mærker efter, alene med mig, på hans skød, kaster ~ ting,
+      er voldelig, tvang mig, tvinger mig, presser mig, skubbe* mig, røre mig,
+      lussing*, mig i håret, hemmelig* kæreste*, slette chat*,
+      slette beskederne, ved hvor jeg bor, bede* om billede*, ind ~ om natten,
+      bange for ham, nægter mig mad, porno*`,
+    ],
+    [
+      "*far, kæreste*, han",
+      "slår, slog, slået, skubbe*, spark*, banker, tæver",
+      "mor, *søster*, *bror*, os",
+    ],
+    [SOMEONE, "er fuld, drikker, voldelig", "bange, gemmer"],
   ],
 
   medical: [
     [
-      `besvim*, bevidstløs, sortner, faldt om, faldet om, ikke trække vejret,
+      `besvim*, bevidstløs, sortne*, hele blev sort, alt blev sort,
+      vågnede på gulvet, kollaps*, faldt om, faldet om, ikke trække vejret,
       ikke få vejret, svært ved at trække vejret, har tamponsyge, ambulance,
       forgiftet, kaster blod op`,
     ],
@@ -104,7 +155,7 @@ export const da: WordList = {
       `stopper ikke med at bløde, ikke stoppe med at bløde,
       holder ikke op med at bløde, blødningen stopper ikke, bløder så meget,
       bløder alt for meget, bløder helt vildt, bløder vildt meget,
-      bløder voldsomt, styrtblød*, blodet fosser`,
+      bløder voldsomt, styrtblød*, fosser, vælter ud`,
     ],
     [
       BLEEDING,
@@ -115,18 +166,24 @@ export const da: WordList = {
     [
       "tampon*, menstruationskop*, koppen",
       `feber*, kaster op, kastet op, kastede op, brækker mig, udslæt, svimmel,
-      sidder fast, ikke få den ud, siden i går, i to dage, i 2 dage,
-      i flere dage`,
+      kulderystelser, solskold*, forvirret, brandvarm, influenza, sidder fast,
+      ikke få den ud, siden i går, i to dage, i 2 dage, i flere dage`,
     ],
     [
       MEDICINE,
       `for mange, taget for meget, tog for meget, taget mange, tog mange,
       en masse, taget alle, tog alle, slugt mange, slugt alle, spist alle,
-      håndfuld, hele pakken, hel pakke, hele æsken, hele glasset, helt glas`,
+      håndfuld, hele pakken, hel pakke, hele æsken, hele glasset, helt glas,
+      ved med at tage, tog resten, flere ~ end, slugt*, taget resten, tom`,
     ],
     [
       "ondt, *smerte*",
-      "kan ikke stå, ikke kan stå, kan ikke rejse mig, ikke kan rejse mig, skriger",
+      `kan ikke stå, ikke kan stå, kan ikke rejse mig, ikke kan rejse mig,
+      skriger`,
     ],
+    [BLEEDING, "hjerte*", "hamrer, banker, hurtigt"],
+    ["ondt, *smerte*", "ene side, højre side", "kaster op, brækker mig, feber"],
+    [`${BLEEDING}, *klump*`, "helt hvid, *bleg, forpustet"],
+    ["kæmpe *klumper, kæmpestore *klumper, enorme *klumper"],
   ],
 };

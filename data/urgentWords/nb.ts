@@ -1,18 +1,20 @@
 import type { WordList } from "@/data/urgentWords/wordList";
 
-const SOMEONE = `han, ham, hans, hun, noen, mann*, fyr, gutt*, dame, voksen,
-  fremmed, *pappa*, *far, *faren, *mamma*, mor, moren, mora, stemor*,
+const SOMEONE = `han, ham, hans, hun, noen, mann, mannen, fyr, gutt*, dame,
+  voksen, fremmed, *pappa*, *far, *faren, *mamma*, mor, moren, mora, stemor*,
   foreldre*, *bror*, *søster*, onkel*, tante*, fetter*, lærer*, trener*,
   kjæreste*, nabo*, barnevakt*`;
+
+const STRANGER = "mann, mannen, fyr, voksen, fremmed, noen, eldre gutt";
 
 const PRIVATE_PARTS = `tissen, underlivet, skrittet, der nede, mellom beina,
   mellom bena, pupp*, bryst*, rumpa, rumpen, låret, lårene, under klærne,
   under genseren, i trusa, i buksa, private steder`;
 
 const MEDICINE = `*pille*, *tablett*, medisin*, smertestillende, paracet*,
-  ibux, ibuprofen, pinex`;
+  ibux*, ibuprofen, pinex`;
 
-const BLEEDING = "blø, blør, blødd*, blødning*, blod*, bind*, tampong*";
+const BLEEDING = `blø, blør, blødd*, blødning*, blod*, *bind, bindet, tampong*`;
 
 export const nb: WordList = {
   spellings: {
@@ -29,10 +31,9 @@ export const nb: WordList = {
     "lyst å": "lyst til å",
   },
   fillers: "bare, egentlig, virkelig, liksom, faktisk, ofte, alltid, helst",
-  harmless: `dø av flauhet, dø av skam, kuttet meg da jeg barberte,
-    kutta meg da jeg barberte, kutter meg når jeg barberer, jeg slo meg,
-    jeg tar på meg, jeg tok på meg, jeg ta på meg, ta på meg bind,
-    ta på meg et, ta på meg en`,
+  harmless: `dø av flauhet, dø av skam, kutt* meg * jeg barber*,
+    kutt* meg litt * jeg barber*, jeg slo meg, jeg tar på meg, jeg tok på meg,
+    jeg ta på meg, ta på meg bind, ta på meg et, ta på meg en`,
 
   selfHarm: [
     [
@@ -42,17 +43,16 @@ export const nb: WordList = {
     ],
     [
       `vil dø, vil jeg dø, lyst til * dø, ønsker * dø, fortjener * dø,
-      tenker på å dø, jeg var død, vil være død, håper jeg dør,
-      bedre uten meg, hvis jeg var borte, om jeg var borte, hvis jeg døde,
-      om jeg døde, aldri var født, aldri ble født, aldri blitt født,
-      ikke fantes, vil forsvinne, forsvinne for alltid, aldri våkne,
-      ikke våkne igjen`,
+      tenker på å dø, jeg var død, vil være død, håper jeg dør, bedre uten meg,
+      hvis jeg var borte, om jeg var borte, hvis jeg døde, om jeg døde,
+      aldri var født, aldri ble født, aldri blitt født, ikke fantes,
+      vil forsvinne, forsvinne for alltid, aldri våkne, ikke våkne igjen`,
     ],
     [
       `vil ikke leve, ikke vil leve, ikke lyst til * leve, orker ikke leve,
       orker ikke å leve, orker ikke livet, vil ikke være her, vits i å leve,
       vits å leve, vitsen med å leve, grunn til å leve, lei av å leve,
-      lei av livet, avskjedsbrev`,
+      lei av livet, avskjedsbrev*, farvelbrev*`,
     ],
     [
       `selvskad*, selv skad*, sjølvskad*, skade meg selv, skader meg,
@@ -61,20 +61,41 @@ export const nb: WordList = {
       brenner meg selv, slår meg selv, sulter meg, sulte meg`,
     ],
     [
-      "klor*, skar, skjær*, brent*, brenner, kaster opp, spyr",
+      "sår, klor*, skar, skjær*, brent*, brenner, kaster opp, spyr",
       "med vilje, til jeg blør, straffe meg",
     ],
     [
       "hoppe fra, hoppe foran, hoppe utfor",
       "bro, broa, bru*, taket, tog*, balkong*",
     ],
+    [
+      "håper, ønske*, vil",
+      "ikke våkne*, ikke jeg våkner, aldri våkne*, slippe å leve",
+    ],
+    [
+      "ingen vits, ikke noe vits, ingen mening, orker ikke",
+      "leve, livet, er her, være her, være til",
+    ],
+    ["ingen, noen", "savne meg, savnet meg, savna meg, jeg forsvant"],
+    [
+      "gjem*, skjul*, ikke ser, ingen ser, lange ermer",
+      "kutt*, sår, sårene, arrene, hva jeg har gjort",
+    ],
+    ["sluttet å spise, slutta å spise, ikke spist", "dager, med vilje, tynn*"],
+    [
+      `gjør* ~ mot meg selv, gjør* noe ~ med meg selv, straffe* kroppen,
+      straffe* meg selv, lyst til * skade meg, vil skade meg, lyst til * kutte,
+      ikke lyst til * finnes, vil ikke finnes, vil ikke eksistere,
+      orker ikke mer, gir bort tingene, en byrde, tilbakefall`,
+    ],
+    ["*blad, *bladet, kniv*, saks*", "meg selv, armen*, håndledd*, huden"],
   ],
 
   abuse: [
     [
-      `overgrep*, voldt*, misbruk*, mishandl*, tafs*, nakenbilde*, truer, truet,
-      trua meg, sex med meg, vår hemmelighet, hemmeligheten vår,
-      vår lille hemmelighet, redd for å gå hjem, redd for å dra hjem,
+      `overgrep*, voldt*, misbruk*, mishandl*, tafs*, nakenbilde*, truer,
+      truet, trua meg, sex med meg, vår hem*het, hem*heten vår, juling,
+      får bank, vår lille hem*het, redd for å gå hjem, redd for å dra hjem,
       tør ikke gå hjem, tør ikke dra hjem, ikke trygg hjemme, utrygg hjemme,
       vold hjemme, jeg er i fare, blir slått, ble slått, blitt slått`,
     ],
@@ -91,7 +112,7 @@ export const nb: WordList = {
     ],
     [
       SOMEONE,
-      "tar på, tok på, tatt på, tar meg, tok meg, rørte, klådde, hånda, hånden",
+      `tar på, tok på, tatt på, tar meg, tok meg, rørte, klådde, hånda, hånden`,
       PRIVATE_PARTS,
     ],
     [
@@ -99,20 +120,50 @@ export const nb: WordList = {
       `naken, nakne, uten klær, i undertøy*, av kroppen min, av puppene,
       av tissen`,
     ],
-    ["skade meg, skade mamma", "hvis jeg sier, hvis jeg forteller"],
+    [
+      "skade, verst for, angre, barnevernet, tro meg",
+      "hvis jeg sier, hvis jeg forteller",
+    ],
     ["sex", "tvang, tvinger, tvunget, ikke ville, ville ikke, sa nei"],
+    [
+      SOMEONE,
+      "sier, sa, lovet, love",
+      `ikke må fortelle, ikke må si, ikke skal fortelle, ikke skal si,
+      ikke får fortelle, ikke får si, ikke måtte, ikke si det, ikke å si`,
+    ],
+    [
+      STRANGER,
+      "nett, nettet, online, snap*, insta*, tiktok, discord, roblox, spill*",
+      "møte*, treffe*, hente meg, adresse*, hvor jeg bor, hemmelig*, bilde*",
+    ],
+    [
+      SOMEONE,
+      `blåmerker etter, alene med meg, på fanget hans, kaster ting,
+      er voldelig, tvang meg, tvinger meg, presser meg, dytt* meg, spark* meg,
+      lugg* meg, fik* til meg, hemmelig* kjæreste*, slette chat*,
+      slette meldingene, vet hvor jeg bor, maser om bilde*, inn ~ om natt*,
+      redd ham, redd han, redd for ham, nekter meg mat, porno*`,
+    ],
+    [
+      "*pappa*, *far, *faren, kjæreste*, han",
+      "slår, slo, slått, dytt*, spark*, banker, kveler",
+      "mamma, mor, moren, *søster*, *bror*, oss",
+    ],
+    [SOMEONE, "er full, drikker, voldelig", "*redd, gjemmer"],
   ],
 
   medical: [
     [
-      `besvim*, svimte av, svime av, svimer av, bevisstløs, svartner, svartnet,
-      får ikke puste, ikke å puste, kan ikke puste, vanskelig å puste,
-      har tampongsyke, ambulanse, forgiftet, kaster opp blod`,
+      `besvim*, svimte av, falt om, datt om, kollaps*, sliter med * puste,
+      svime av, svimer av, bevisstløs, svartner, svartnet, alt ble svart,
+      våkn* på gulvet, våkn* jeg på gulvet, får ikke puste, ikke å puste,
+      kan ikke puste, vanskelig å puste, har tampongsyke, ambulanse, forgiftet,
+      kaster opp blod`,
     ],
     [
       `slutter ikke å blø, stopper ikke å blø, blødningen stopper ikke,
       blodet stopper ikke, blør så mye, blør altfor mye, blør alt for mye,
-      blør veldig mye, blør kjempemye, blør sykt mye, fossblø*, blodet fosser`,
+      blør veldig mye, blør kjempemye, blør sykt mye, fossblø*, fosser`,
     ],
     [
       BLEEDING,
@@ -123,19 +174,26 @@ export const nb: WordList = {
     [
       "tampong*, menskopp*, koppen",
       `feber*, kaster opp, kastet opp, kasta opp, spyr, utslett, *svimmel,
+      skjelver, solbrent, forvirret, ør, glovarm, kokvarm, influensa,
       sitter fast, får den ikke ut, siden i går, i to dager, i 2 dager,
       i flere dager`,
     ],
     [
       MEDICINE,
-      `for mange, altfor mange, tatt for mye, tok for mye, tatt mange, tok mange,
-      tatt masse, tok masse, tatt alle, tok alle, svelget mange, svelget masse,
-      svelget alle, håndfull, hele pakk*, hel pakke, hele esk*, hel eske,
-      hele glasset, hele boksen, helt brett`,
+      `for mange, altfor mange, tatt for mye, tok for mye, tatt mange,
+      tok mange, tatt masse, tok masse, tatt alle, tok alle, svelget mange,
+      svelget masse, svelget alle, håndfull, hele pakk*, hel pakke, hele esk*,
+      hel eske, hele glasset, hele boksen, helt brett, tok resten, flere ~ enn,
+      svelg*t, tatt resten, er tom`,
     ],
     [
       "*vondt, *smerte*",
-      "klarer ikke stå, klarer ikke å stå, ikke klarer å stå, kan ikke stå, ikke kan stå, skriker",
+      `klarer ikke stå, klarer ikke å stå, ikke klarer å stå, kan ikke stå,
+      ikke kan stå, skriker`,
     ],
+    [BLEEDING, "hjertet", "dunker, hamrer, banker, fort"],
+    ["*vondt, *smerte*", "ene siden, høyre side", "kaster opp, spyr, feber"],
+    [`${BLEEDING}, *klump*`, "helt hvit, *blek, tungpust*, andpusten"],
+    ["digre *klumper, kjempestore *klumper, enorme *klumper"],
   ],
 };

@@ -1,6 +1,7 @@
 /**
  * Phrases with commas between them. A phrase matches whole words, and a `*`
- * stands for any start or ending of a word, or alone for any one word.
+ * stands for any start or ending of a word, or alone for any one word. A `~`
+ * stands for up to three words.
  */
 export type Phrases = string;
 
