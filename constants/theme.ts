@@ -1,8 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
 
 export const FONT = {
   regular: "Nunito_500Medium",
@@ -47,47 +43,52 @@ const fonts = configureFonts({
   },
 });
 
-export const lightTheme = {
-  ...MD3LightTheme,
-  fonts,
-  colors: {
-    ...MD3LightTheme.colors,
-    background: "#FFF6F2",
-    backgroundEnd: "#F4EEFF",
-    surface: "#FFFFFF",
-    onSurface: "#3A2A3F",
-    onSurfaceVariant: "#6B5A72",
-    primary: "#B23A63",
-    onPrimary: "#FFFFFF",
-    inversePrimary: "#F3A5BF",
-    primaryContainer: "#FBD9E4",
-    secondary: "#7357B8",
-    secondaryContainer: "#EFE8FD",
-    tertiaryContainer: "#FFF1D6",
-    outlineVariant: "#EFE8FD",
-  },
+const light = {
+  background: "#FFF6F2",
+  backgroundEnd: "#F4EEFF",
+  surface: "#FFFFFF",
+  onSurface: "#3A2A3F",
+  onSurfaceVariant: "#6B5A72",
+  primary: "#B23A63",
+  onPrimary: "#FFFFFF",
+  inversePrimary: "#F3A5BF",
+  primaryContainer: "#FBD9E4",
+  secondary: "#7357B8",
+  secondaryContainer: "#EFE8FD",
+  tertiaryContainer: "#FFF1D6",
+  outlineVariant: "#EFE8FD",
+  outline: "#8A7A91",
+  backdrop: "rgba(58, 42, 63, 0.4)",
 };
 
-export type Theme = typeof lightTheme;
+export type Colors = typeof light;
 
-export const darkTheme: Theme = {
-  ...MD3DarkTheme,
-  fonts,
-  colors: {
-    ...MD3DarkTheme.colors,
-    background: "#241B29",
-    backgroundEnd: "#1D1A2E",
-    surface: "#31263A",
-    onSurface: "#F7ECF4",
-    onSurfaceVariant: "#CDBBD3",
-    primary: "#FFA9C6",
-    onPrimary: "#3A1024",
-    inversePrimary: "#944567",
-    primaryContainer: "#5C3548",
-    secondary: "#C9B5FF",
-    secondaryContainer: "#40345C",
-    tertiaryContainer: "#463A26",
-    outlineVariant: "#40345C",
-    backdrop: "rgba(0, 0, 0, 0.6)",
-  },
+const dark: Colors = {
+  background: "#241B29",
+  backgroundEnd: "#1D1A2E",
+  surface: "#31263A",
+  onSurface: "#F7ECF4",
+  onSurfaceVariant: "#CDBBD3",
+  primary: "#FFA9C6",
+  onPrimary: "#3A1024",
+  inversePrimary: "#944567",
+  primaryContainer: "#5C3548",
+  secondary: "#C9B5FF",
+  secondaryContainer: "#40345C",
+  tertiaryContainer: "#463A26",
+  outlineVariant: "#40345C",
+  outline: "#9887A0",
+  backdrop: "rgba(0, 0, 0, 0.6)",
 };
+
+// Both build on `DefaultTheme`. Paper's Babel plugin cannot map `MD3DarkTheme`
+// or `MD3LightTheme`, so importing either one bundles all of Paper.
+const themeOf = (colors: Colors) => ({
+  ...DefaultTheme,
+  fonts,
+  dark: colors === dark,
+  colors: { ...DefaultTheme.colors, ...colors },
+});
+
+export const lightTheme = themeOf(light);
+export const darkTheme = themeOf(dark);

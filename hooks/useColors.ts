@@ -1,6 +1,6 @@
 import { useTheme } from "react-native-paper";
-import type { Theme } from "@/constants/theme";
+import type { Colors } from "@/constants/theme";
 
-export function useColors(): Theme["colors"] {
-  return useTheme<Theme>().colors;
+export function useColors(): Colors {
+  return useTheme<{ colors: Colors }>().colors;
 }
