@@ -2,6 +2,7 @@ import { DAY } from "@/constants/time";
 import { fakeVerifier, TEST_TOKENS } from "@/dev/testTokens";
 import { createAskServer } from "@/server/askServer";
 import { storeVerifier } from "@/server/storeVerifier";
+import { listen } from "@/test/loopback";
 
 const question = { question: "Can I swim?", language: "en" };
 const forever = () => new Promise(() => {});
@@ -57,6 +58,15 @@ test.each([
   [413, "body_too_large", { ...question, padding: "a".repeat(8000) }],
 ])("%i names its cause, %s", async (status, error, body) => {
   expect(await setUp().post(body)).toEqual({ status, error });
+});
+
+test("a body that declares more than 8 kB is refused over HTTP", async () => {
+  const url = await listen(createAskServer({}).fetch);
+  const response = await fetch(`${url}/ask`, {
+    method: "POST",
+    body: "a".repeat(8001),
+  });
+  expect(response.status).toBe(413);
 });
 
 test("a token that does not verify gets a 401", async () => {
