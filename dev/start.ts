@@ -22,10 +22,7 @@ serve({ fetch: askServer.fetch, port: DEV_ASK_PORT }, () => {
 
 /** Expo gets the terminal, which its QR code needs. When it ends, so does this. */
 function startExpo() {
-  const { env } = process;
-  const hasScreen =
-    !env.CI &&
-    (process.platform !== "linux" || env.DISPLAY || env.WAYLAND_DISPLAY);
+  const hasTerminal = process.stdout.isTTY && !process.env.CI;
 
   const expo = spawn(
     process.execPath,
@@ -42,8 +39,9 @@ function startExpo() {
       env: {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        EXPO_UNSTABLE_HEADLESS: hasScreen ? "0" : "1",
-        ...env,
+        // Skips the DevTools download, but also hides the QR code.
+        EXPO_UNSTABLE_HEADLESS: hasTerminal ? "0" : "1",
+        ...process.env,
       },
     },
   );
