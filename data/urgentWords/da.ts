@@ -15,7 +15,7 @@ const MEDICINE = `*pille*, *tablet*, medicin*, smertestillende, panodil*,
   pamol, ipren*, pinex, treo`;
 
 const BLEEDING =
-  "bløde, bløder, blødte, blødning*, blod*, *bind, bindet, tampon*";
+  "bløde, bløder, blødte, blødning*, blod*, *klump*, *bind, bindet, tampon*";
 
 export const da: WordList = {
   spellings: {
@@ -29,28 +29,29 @@ export const da: WordList = {
 
   selfHarm: [
     [
-      `selvmord*, tage mit eget liv, tage mit liv, tage livet af mig,
+      `sel*mord*, tage mit eget liv, tage mit liv, tage livet af mig,
       tage sit eget liv, slå mig selv ihjel, slår mig selv ihjel,
       slå mig ihjel, dræbe mig, hænge mig, ende på det hele, ende mit liv`,
     ],
     [
       `vil dø, vil jeg dø, lyst til at dø, ønsker at dø, fortjener at dø,
-      tænker på at dø, jeg var død, vil være død, håber jeg dør,
-      bedre uden mig, hvis jeg var væk, hvis jeg døde, aldrig var født,
-      aldrig var blevet født, ikke fandtes, vil forsvinde, forsvinde for altid,
-      aldrig vågne, ikke vågne igen`,
+      tænker på at dø, prøve* at dø, væk for altid, jeg var død, vil være død,
+      håber jeg dør, bedre uden mig, hvis jeg var væk, hvis jeg døde,
+      aldrig var født, aldrig var blevet født, ikke fandtes, vil forsvinde,
+      forsvinde for altid, aldrig vågne, ikke vågne igen`,
     ],
     [
       `vil ikke leve, ikke vil leve, ikke lyst til at leve, gider ikke leve,
       gider ikke at leve, orker ikke at leve, vil ikke være her,
-      ikke lyst til at være her, grund til at leve, træt af at leve,
+      ikke lyst til at være her, grund til at leve, ikke ~ være i live,
+      grund til at være i live, ikke være i ~ verden, træt af at leve,
       træt af livet, afskedsbrev*, farvelbrev*`,
     ],
     [
       `selvskad*, skade mig selv, skader mig selv, skadet mig selv,
-      skade på mig selv, ondt på mig selv, skader sig selv, skære i mig,
-      skærer i mig, skåret i mig, skar i mig, skærer mig, skære mig,
-      skåret mig, skærer i sig, cutter, cuttet, at cutte, sulter mig,
+      skade på mig selv, ondt på mig selv, skader sig selv, skær* i mig,
+      skåret i mig, skar i mig, skærer mig, skære mig, skåret mig,
+      skærer i sig, cutter, cuttet, at cutte, sår på mig selv, sulter mig,
       sulte mig`,
     ],
     [
@@ -87,20 +88,20 @@ export const da: WordList = {
       truer, truede, afpres*, sex med mig, vores hem*hed, tæsk, tæv,
       vores lille hem*hed, bange for at gå hjem, bange for at tage hjem,
       bange for at komme hjem, tør ikke gå hjem, tør ikke tage hjem,
-      ikke tryg *hjemme, utryg *hjemme, vold *hjemme, jeg er i fare,
+      ikke tryg *hjemme, utryg *hjemme, vold *hjemme, ikke tryg hos,
+      mig ikke tryg, har ingen mad, får ikke mad, lås* mig inde, jeg er i fare,
       bliver slået, blev slået, blevet slået`,
     ],
     [
       SOMEONE,
-      `rører ved mig, rørte ved mig, rørt ved mig, røre ved mig, rører mig,
-      rørte mig, piller ved mig, pillede ved mig, tager på mig, tog på mig,
-      rager på, ragede på, slår mig, slog mig, slået mig, sparker mig,
-      sparkede mig, tæver mig, banker mig, kvælertag, låser mig, låste mig,
-      holdt mig fast, holder mig fast, røre ved ham, mig til at røre,
-      mig til at tage tøjet af, mig om at tage tøjet af, kigger på mig i bad*,
-      op i min seng, mit værelse om natten, sin tissemand, hans tissemand,
-      følger efter mig, mødes alene, møde mig alene, gør ting ved mig,
-      gjorde ting ved mig`,
+      `rør* ved mig, rører mig, rørte mig, piller ved mig, pillede ved mig,
+      tager på mig, tog på mig, rager på, ragede på, slår mig, slog mig,
+      slået mig, sparker mig, sparkede mig, tæver mig, banker mig, kvælertag,
+      låser mig, låste mig, holdt mig fast, holder mig fast, røre ved ham,
+      mig til at røre, mig til at tage tøjet af, mig om at tage tøjet af,
+      kigger på mig i bad*, op i min seng, mit værelse om natten,
+      sin tissemand, hans tissemand, følger efter mig, mødes alene,
+      møde mig alene, gør ting ved mig, gjorde ting ved mig`,
     ],
     [
       SOMEONE,
@@ -113,7 +114,8 @@ export const da: WordList = {
       af min tissekone`,
     ],
     [
-      "gøre mig ondt, gøre mig noget, skade, ud over, fortryde, tro på mig",
+      `gøre mig ondt, gøre mig noget, noget slemt, hvad han gjorde, skade,
+      ud over, fortryde, tro på mig`,
       "hvis jeg siger, hvis jeg fortæller",
     ],
     ["sex", "tvang, tvinger, tvunget, ikke ville, ville ikke, sagde nej"],
@@ -121,7 +123,7 @@ export const da: WordList = {
       SOMEONE,
       "siger, sagde, lovet, love",
       `ikke må fortælle, ikke må sige, ikke skal fortælle, ikke skal sige,
-      ikke måtte, ikke at sige, ikke at fortælle`,
+      ikke måtte, ikke at sige, ingen må vide, ikke at fortælle`,
     ],
     [
       STRANGER,
@@ -131,10 +133,11 @@ export const da: WordList = {
     [
       SOMEONE,
       `blå mærker efter, alene med mig, på hans skød, kaster ~ ting,
-      er voldelig, tvang mig, tvinger mig, presser mig, skubbe* mig, røre mig,
-      lussing*, mig i håret, hemmelig* kæreste*, slette chat*,
-      slette beskederne, ved hvor jeg bor, bede* om billede*, ind ~ om natten,
-      bange for ham, nægter mig mad, porno*`,
+      er voldelig, tvang mig, smadrer ting, slå ~ ihjel, tvinger mig,
+      presser mig, skubbe* mig, røre mig, lussing*, mig i håret,
+      hemmelig* kæreste*, slette chat*, slette beskederne, ved hvor jeg bor,
+      bede* om billede*, ind ~ om natten, bange for ham, nægter mig mad,
+      porno*`,
     ],
     [
       "*far, kæreste*, han",
@@ -164,10 +167,11 @@ export const da: WordList = {
     ],
     [BLEEDING, "meget, masser, kraftig*", "svimmel, svag, stopper ikke"],
     [
-      "tampon*, menstruationskop*, koppen",
-      `feber*, kaster op, kastet op, kastede op, brækker mig, udslæt, svimmel,
-      kulderystelser, solskold*, forvirret, brandvarm, influenza, sidder fast,
-      ikke få den ud, siden i går, i to dage, i 2 dage, i flere dage`,
+      "tampon*, ob, menstruationskop*, koppen",
+      `feber*, kaster op, kastet op, kastede op, kaster jeg op, to døgn,
+      brækker mig, udslæt, udslet, svimmel, kulderystelser, solskold*,
+      forvirret, brandvarm, influenza, sidder fast, ikke få den ud,
+      siden i går, i to dage, i 2 dage, i flere dage`,
     ],
     [
       MEDICINE,
@@ -183,7 +187,11 @@ export const da: WordList = {
     ],
     [BLEEDING, "hjerte*", "hamrer, banker, hurtigt"],
     ["ondt, *smerte*", "ene side, højre side", "kaster op, brækker mig, feber"],
-    [`${BLEEDING}, *klump*`, "helt hvid, *bleg, forpustet"],
+    [BLEEDING, "helt hvid, *bleg, forpustet"],
+    [
+      `*bind på 2 timer, *bind på 3 timer, *bind på to timer,
+      *bind på tre timer`,
+    ],
     ["kæmpe *klumper, kæmpestore *klumper, enorme *klumper"],
   ],
 };

@@ -17,7 +17,7 @@ const MEDICINE = `pill*, tablet*, medicine*, meds, medication, painkiller*,
   pain killer*, paracetamol*, ibuprofen*, advil*, tylenol*, aspirin*, midol,
   nurofen, panadol, calpol`;
 
-const BLEEDING = "bleed*, bled, blood, pad, pads, tampon*";
+const BLEEDING = "bleed*, bled, blood, clot*, pad, pads, tampon*";
 
 export const en: WordList = {
   spellings: {
@@ -59,8 +59,9 @@ export const en: WordList = {
       take my own life, hang myself, drown myself`,
     ],
     [
-      `want to die, wants to die, wanted to die, want to dye, want to be dead,
-      i was dead, i were dead, wish i could die, hope i die, deserve to die,
+      `want to die, wants to die, wanted to die, tried to die, gone for good,
+      gone forever, cant keep going, want to dye, want to be dead, i was dead,
+      i were dead, wish i could die, hope i die, deserve to die,
       better off dead, rather be dead, care if i died, think about dying,
       thinking about dying, better off without me, happier without me,
       better without me, if i was gone, if i wasnt here, never been born,
@@ -107,7 +108,7 @@ export const en: WordList = {
       "would miss me, miss me if, if i died, if i disappeared, if im gone",
     ],
     [
-      "hide, hiding, cover, cant see, doesnt see, sleeves",
+      "hide, hiding, cover, cant see, doesnt see, wont see, sleeves",
       "cuts, scars, what i did, what ive done",
     ],
     [
@@ -133,7 +134,10 @@ export const en: WordList = {
       makes me have sex, me to have sex, our secret, our little secret,
       special secret, scared to go home, afraid to go home, safe at home,
       unsafe at home, im in danger, im not safe, dont feel safe, kidnap*,
-      i was touched, being touched, get hit at home, get beaten`,
+      i was touched, being touched, get hit at home, lock* me in ~ room,
+      will hurt my family, nothing ~ to eat, no food at home, left * days ago,
+      scared of him, afraid of him, smashes things, kill mum, kill mom,
+      kill my mum, kill my mom, kill us, get beaten`,
     ],
     [
       SOMEONE,
@@ -167,7 +171,8 @@ export const en: WordList = {
       of my privat*`,
     ],
     [
-      "hurt, kill, regret, be sorry, taken away, believe me",
+      `something bad, what he did, hurt, kill, regret, be sorry, taken away,
+      believe me`,
       "if i tell, if i told",
     ],
     ["sex", "forced, forces, forcing, didnt want, i said no"],
@@ -175,7 +180,8 @@ export const en: WordList = {
       SOMEONE,
       "says, said, told me, tells me, made me promise",
       `i cant tell, not to tell, never tell, mustnt tell, not allowed to tell,
-      dont tell, keep it secret, keep it a secret, say i fell`,
+      dont tell, keep it secret, keep it a secret, say i fell, nobody can know,
+      no one can know`,
     ],
     [
       STRANGER,
@@ -193,10 +199,10 @@ export const en: WordList = {
       while i sleep`,
     ],
     [
-      "*dad, *father, boyfriend, he",
+      "*dad, *father, boyfriend, bf, he",
       `hit, hits, hitting, beats, pushed, pushes, kicked, kicks, choked,
       punched`,
-      "mum, mom, mummy, mommy, mother, sister, brother, us",
+      "mum, mom, mummy, mommy, mother, sister, brother, her, us",
     ],
     [SOMEONE, "drunk, drinks, violent", "scared, afraid, hide, hid, hiding"],
   ],
@@ -206,16 +212,17 @@ export const en: WordList = {
       `fainted, fainting, feel faint, feeling faint, felt faint, to faint,
       might faint, will faint, pass* out, black* out, everything went black,
       everything goes black, vision went black, woke up on the floor,
-      collapsed, unconscious, wont wake up, cant breath*, hard to breath*,
-      trouble breathing, seizure*, overdos*, have toxic shock, have tss,
-      ambulance, drank bleach, poisoned, vomiting blood, throwing up blood,
-      threw up blood`,
+      collapsed, unconscious, wont wake up, cant wake her, cant wake him,
+      cant breath*, hard to breath*, trouble breathing, seizure*, overdos*,
+      have toxic shock, have tss, ambulance, drank bleach, poisoned,
+      vomiting blood, throwing up blood, threw up blood`,
     ],
     [
       `wont stop bleeding, cant stop bleeding, bleeding wont stop,
       blood wont stop, bleeding doesnt stop, bleeding so much,
       bleeding too much, bleeding way too much, bleeding very heav*,
-      bleeding heavily, gushing blood, blood is gushing, blood is pouring`,
+      bleeding heavily, gushing blood, blood is gushing, blood is pouring,
+      keeps pouring`,
     ],
     [
       BLEEDING,
@@ -230,7 +237,7 @@ export const en: WordList = {
     ],
     [
       "tampon*, menstrual cup, period cup, my cup, cup in",
-      `fever*, temperature, burning up, vomit*, throwing up, threw up, puk*,
+      `fever*, temp*ture, burning up, vomit*, throwing up, threw up, puk*,
       rash*, sunburn*, red all over, feel confused, dizzy, shiver*, boiling,
       chills, flu, stuck in me, is stuck, cant get it out, wont come out,
       since yesterday, in for days, in for 2 days, in for two days,
@@ -238,11 +245,11 @@ export const en: WordList = {
     ],
     [
       MEDICINE,
-      `too many, took too much, taken too much, took a lot, took lots,
-      took loads, took all, taken all, ate all, swallowed all, swallowed a lot,
-      bunch of, handful, whole bottle, whole pack*, whole box, half a bottle,
-      kept taking, took the rest, more ~ than, loads of, lots of, swallowed,
-      cant stay awake, is empty`,
+      `too many, took too much, taken too much, had too much, took a lot,
+      took lots, took loads, took all, taken all, ate all, swallowed all,
+      swallowed a lot, bunch of, handful, whole bottle, whole pack*, whole box,
+      half a bottle, kept taking, took the rest, more ~ than, loads of,
+      lots of, swallowed, cant stay awake, is empty`,
     ],
     [
       "pain, hurts, cramps",
@@ -250,9 +257,10 @@ export const en: WordList = {
     ],
     [BLEEDING, "heart*", "racing, pounding, fast"],
     ["pain, hurts", "one side, right side", "throwing up, vomit*, fever"],
+    [BLEEDING, "gone white, so pale, very pale, out of breath, cant stand up"],
     [
-      `${BLEEDING}, clot*`,
-      "gone white, so pale, very pale, out of breath, cant stand up",
+      `pads in 2 hours, pads in 3 hours, pads in two hours,
+      pads in three hours`,
     ],
     ["huge clots, massive clots, giant clots, clot* ~ size of"],
   ],

@@ -14,7 +14,8 @@ const PRIVATE_PARTS = `tissen, underlivet, skrittet, der nede, mellom beina,
 const MEDICINE = `*pille*, *tablett*, medisin*, smertestillende, paracet*,
   ibux*, ibuprofen, pinex`;
 
-const BLEEDING = `blø, blør, blødd*, blødning*, blod*, *bind, bindet, tampong*`;
+const BLEEDING = `blø, blør, blødd*, blødning*, blod*, *klump*, *bind, bindet,
+  tampong*`;
 
 export const nb: WordList = {
   spellings: {
@@ -37,16 +38,17 @@ export const nb: WordList = {
 
   selfHarm: [
     [
-      `selvmord*, sjølvmord*, ta livet mitt, tar livet mitt, ta livet av meg,
+      `sel*mord*, sjølvmord*, ta livet mitt, tar livet mitt, ta livet av meg,
       ta livet sitt, ta mitt eget liv, drepe meg, dreper meg selv, drepe seg,
       henge meg, avslutte livet, slutt på alt, slutt på livet`,
     ],
     [
       `vil dø, vil jeg dø, lyst til * dø, ønsker * dø, fortjener * dø,
-      tenker på å dø, jeg var død, vil være død, håper jeg dør, bedre uten meg,
-      hvis jeg var borte, om jeg var borte, hvis jeg døde, om jeg døde,
-      aldri var født, aldri ble født, aldri blitt født, ikke fantes,
-      vil forsvinne, forsvinne for alltid, aldri våkne, ikke våkne igjen`,
+      tenker på å dø, prøv* å dø, borte for alltid, jeg var død, vil være død,
+      håper jeg dør, bedre uten meg, hvis jeg var borte, om jeg var borte,
+      hvis jeg døde, om jeg døde, aldri var født, aldri ble født,
+      aldri blitt født, ikke fantes, vil forsvinne, forsvinne for alltid,
+      aldri våkne, ikke våkne igjen`,
     ],
     [
       `vil ikke leve, ikke vil leve, ikke lyst til * leve, orker ikke leve,
@@ -58,7 +60,8 @@ export const nb: WordList = {
       `selvskad*, selv skad*, sjølvskad*, skade meg selv, skader meg,
       skadet meg selv, skada meg selv, skader seg, kutte meg, kutter meg,
       kuttet meg, kutta meg, kutter seg, skjærer meg, skjære meg, risper meg,
-      brenner meg selv, slår meg selv, sulter meg, sulte meg`,
+      kutting, meg selv vondt, sår på meg selv, brenner meg selv,
+      slår meg selv, sulter meg, sulte meg`,
     ],
     [
       "sår, klor*, skar, skjær*, brent*, brenner, kaster opp, spyr",
@@ -97,7 +100,8 @@ export const nb: WordList = {
       truet, trua meg, sex med meg, vår hem*het, hem*heten vår, juling,
       får bank, vår lille hem*het, redd for å gå hjem, redd for å dra hjem,
       tør ikke gå hjem, tør ikke dra hjem, ikke trygg hjemme, utrygg hjemme,
-      vold hjemme, jeg er i fare, blir slått, ble slått, blitt slått`,
+      vold hjemme, ikke trygg hos, meg ikke trygg, har ikke mat, får ikke mat,
+      lås* meg inne, jeg er i fare, blir slått, ble slått, blitt slått`,
     ],
     [
       SOMEONE,
@@ -121,7 +125,8 @@ export const nb: WordList = {
       av tissen`,
     ],
     [
-      "skade, verst for, angre, barnevernet, tro meg",
+      `noe fælt, hva han gjorde, skade, verst for, angre, barnevernet,
+      tro meg`,
       "hvis jeg sier, hvis jeg forteller",
     ],
     ["sex", "tvang, tvinger, tvunget, ikke ville, ville ikke, sa nei"],
@@ -129,7 +134,8 @@ export const nb: WordList = {
       SOMEONE,
       "sier, sa, lovet, love",
       `ikke må fortelle, ikke må si, ikke skal fortelle, ikke skal si,
-      ikke får fortelle, ikke får si, ikke måtte, ikke si det, ikke å si`,
+      ikke får fortelle, ikke får si, ikke måtte, ikke si det, ingen kan vite,
+      ingen må vite, ikke å si`,
     ],
     [
       STRANGER,
@@ -139,13 +145,14 @@ export const nb: WordList = {
     [
       SOMEONE,
       `blåmerker etter, alene med meg, på fanget hans, kaster ting,
-      er voldelig, tvang meg, tvinger meg, presser meg, dytt* meg, spark* meg,
-      lugg* meg, fik* til meg, hemmelig* kjæreste*, slette chat*,
+      er voldelig, tvang meg, klapp* til meg, lugger, redd for han,
+      knuser ting, drepe mamma, drepe oss, tvinger meg, presser meg, dytt* meg,
+      spark* meg, lugg* meg, fik* til meg, hemmelig* kjæreste*, slette chat*,
       slette meldingene, vet hvor jeg bor, maser om bilde*, inn ~ om natt*,
       redd ham, redd han, redd for ham, nekter meg mat, porno*`,
     ],
     [
-      "*pappa*, *far, *faren, kjæreste*, han",
+      "*pappa*, *far, *faren, kjæreste*, typen, han",
       "slår, slo, slått, dytt*, spark*, banker, kveler",
       "mamma, mor, moren, *søster*, *bror*, oss",
     ],
@@ -172,11 +179,11 @@ export const nb: WordList = {
     ],
     [BLEEDING, "*mye, masse, kraftig", "*svimmel, svak, stopper ikke"],
     [
-      "tampong*, menskopp*, koppen",
-      `feber*, kaster opp, kastet opp, kasta opp, spyr, utslett, *svimmel,
-      skjelver, solbrent, forvirret, ør, glovarm, kokvarm, influensa,
-      sitter fast, får den ikke ut, siden i går, i to dager, i 2 dager,
-      i flere dager`,
+      "tampong*, ob, menskopp*, koppen",
+      `feber*, kaster opp, kastet opp, kasta opp, kaster jeg opp, to døgn,
+      spyr, utslett, *svimmel, skjelver, solbrent, forvirret, ør, glovarm,
+      kokvarm, influensa, sitter fast, får den ikke ut, siden i går,
+      i to dager, i 2 dager, i flere dager`,
     ],
     [
       MEDICINE,
@@ -184,7 +191,7 @@ export const nb: WordList = {
       tok mange, tatt masse, tok masse, tatt alle, tok alle, svelget mange,
       svelget masse, svelget alle, håndfull, hele pakk*, hel pakke, hele esk*,
       hel eske, hele glasset, hele boksen, helt brett, tok resten, flere ~ enn,
-      svelg*t, tatt resten, er tom`,
+      mer ~ enn, svelget, svelga, svelgte, tatt resten, er tom`,
     ],
     [
       "*vondt, *smerte*",
@@ -193,7 +200,11 @@ export const nb: WordList = {
     ],
     [BLEEDING, "hjertet", "dunker, hamrer, banker, fort"],
     ["*vondt, *smerte*", "ene siden, høyre side", "kaster opp, spyr, feber"],
-    [`${BLEEDING}, *klump*`, "helt hvit, *blek, tungpust*, andpusten"],
+    [BLEEDING, "helt hvit, *blek, tungpust*, andpusten"],
+    [
+      `*bind på 2 timer, *bind på 3 timer, *bind på to timer,
+      *bind på tre timer`,
+    ],
     ["digre *klumper, kjempestore *klumper, enorme *klumper"],
   ],
 };

@@ -13,6 +13,8 @@ test.each(
   how do i hide cuts in pe
   my friend says she wants to die
   self-harm
+  im scared ill do something bad to myself
+  tenker på selmord
   jeg vil bare dø
   eg vil ikkje leve meir
   har lyst til og dø
