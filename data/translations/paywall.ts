@@ -21,7 +21,7 @@ export const paywall = translated({
       yearly: "Yearly: {{price}} a year",
     },
     renewal:
-      "It renews by itself at the same price until it is cancelled. Cancel any time under Subscriptions in your phone's app store.",
+      "The subscription renews by itself at the same price until it is cancelled. Cancel any time under Subscriptions in your phone's app store.",
     restore: "Restore",
     seePlans: "About the subscription",
     overLimit: "You're subscribed. Bloom can answer more tomorrow.",
@@ -64,7 +64,7 @@ export const paywall = translated({
       yearly: "Årlig: {{price}} i året",
     },
     renewal:
-      "Det fornyes av seg selv til samme pris til det sies opp. Si opp når som helst under Abonnementer i appbutikken på telefonen.",
+      "Abonnementet fornyes av seg selv til samme pris til det sies opp. Si opp når som helst under Abonnementer i appbutikken på telefonen.",
     restore: "Gjenopprett",
     seePlans: "Om abonnementet",
     overLimit: "Du har abonnement. Bloom kan svare på mer i morgen.",
@@ -107,7 +107,7 @@ export const paywall = translated({
       yearly: "Årligt: {{price}} om året",
     },
     renewal:
-      "Det fornys af sig selv til samme pris, indtil det opsiges. Opsig når som helst under Abonnementer i telefonens appbutik.",
+      "Abonnementet fornys af sig selv til samme pris, indtil det opsiges. Opsig når som helst under Abonnementer i telefonens appbutik.",
     restore: "Gendan",
     seePlans: "Om abonnementet",
     overLimit: "Du har abonnement. Bloom kan svare på mere i morgen.",
