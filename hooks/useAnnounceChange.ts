@@ -1,13 +1,16 @@
 import { useEffect, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has a screen reader say the text whenever it turns into a new one. */
-export function useAnnounceChange(text: string | undefined): void {
-  const said = useRef(text);
+/** Has a screen reader say the text whenever it, or what it is about, changes. */
+export function useAnnounceChange(
+  text: string | undefined,
+  about?: string,
+): void {
+  const said = useRef({ text, about });
 
   useEffect(() => {
-    if (text && text !== said.current)
-      AccessibilityInfo.announceForAccessibility(text);
-    said.current = text;
-  }, [text]);
+    const isNew = text !== said.current.text || about !== said.current.about;
+    if (text && isNew) AccessibilityInfo.announceForAccessibility(text);
+    said.current = { text, about };
+  }, [text, about]);
 }

@@ -8,9 +8,10 @@ import { SECOND } from "@/constants/time";
 import type { AnswerProvider } from "@/server/answerProvider";
 import { createDailyLimit } from "@/server/dailyLimit";
 import { byDeadline, DeadlinePassed } from "@/server/deadline";
-import { safeAnswer } from "@/server/safeAnswer";
 import type { SubscriptionVerifier } from "@/server/storeVerifier";
 import { type AskRequest, askRequestSchema } from "@/services/question";
+import { withWayToHelp } from "@/services/urgentAnswer";
+import { isUrgent } from "@/services/urgentTopics";
 
 type Options = {
   provider: AnswerProvider;
@@ -76,7 +77,13 @@ export function createAskServer({
         ? withinSubscriberLimit(subscriber, ask)
         : withinFreeLimit("everyone", ask));
       if (!answer) refuse(429, "daily_limit_reached");
-      return c.json({ answer: safeAnswer(request, answer) });
+
+      const urgent = answer.urgent || isUrgent(request.question);
+      return c.json({
+        answer: urgent
+          ? withWayToHelp(answer.text, request.language)
+          : answer.text,
+      });
     },
   );
 

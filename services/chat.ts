@@ -46,16 +46,11 @@ export function withAnswer(
     .slice(-KEPT_MESSAGES);
 }
 
-export function questionUnderWay(
-  chat: readonly AskMessage[],
-): AskMessage | undefined {
-  return chat.find((message) => message.status === "sending");
-}
-
 /** A question that was under way when the app closed can be tried again. */
 export function afterRestart(chat: AskMessage[]): AskMessage[] {
-  const interrupted = questionUnderWay(chat);
-  return interrupted ? withStatus(chat, interrupted.id, "failed") : chat;
+  return chat.map((message) =>
+    message.status === "sending" ? { ...message, status: "failed" } : message,
+  );
 }
 
 /** Each question, with its answer if it has one. */

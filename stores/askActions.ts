@@ -1,14 +1,15 @@
+import { Mutex } from "async-mutex";
 import { randomUUID } from "expo-crypto";
 import * as v from "valibot";
 import type { AskClient } from "@/platform/askClient";
 import {
   type AskMessage,
-  questionUnderWay,
   withAnswer,
   withQuestion,
   withStatus,
 } from "@/services/chat";
 import { questionSchema } from "@/services/question";
+import { needsHelpCard } from "@/services/urgentAnswer";
 import { isUrgent } from "@/services/urgentTopics";
 import { selectAccess, selectLanguage } from "@/stores/selectors";
 import { type Store, stateNow } from "@/stores/state";
@@ -18,55 +19,66 @@ export type AskObstacle =
   "blank" | "tooLong" | "busy" | "needsSubscription" | "overLimit" | null;
 
 export function createAskActions(store: Store, askClient: AskClient) {
+  const oneAtATime = new Mutex();
+
   function obstacleNow(): AskObstacle {
-    const state = stateNow(store);
-    if (questionUnderWay(state.chat)) return "busy";
-    return selectAccess(state).mayAsk ? null : "needsSubscription";
+    if (oneAtATime.isLocked()) return "busy";
+    return selectAccess(stateNow(store)).mayAsk ? null : "needsSubscription";
+  }
+
+  function isInChat({ id }: AskMessage) {
+    return store.getState().chat.some((message) => message.id === id);
   }
 
   function mark({ id }: AskMessage, status: AskMessage["status"]) {
     store.setState(({ chat }) => ({ chat: withStatus(chat, id, status) }));
   }
 
-  async function send(question: AskMessage): Promise<AskObstacle> {
-    const obstacle = obstacleNow();
-    if (obstacle) return obstacle;
+  async function deliver(question: AskMessage): Promise<AskObstacle> {
+    if (!isInChat(question)) return null;
+    const state = stateNow(store);
+    const { plan, mayAsk } = selectAccess(state);
+    if (!mayAsk) {
+      mark(question, "failed");
+      return "needsSubscription";
+    }
 
-    const state = store.getState();
-    const isSubscriber = selectAccess(state).plan === "subscribed";
-    mark(question, "sending");
     const result = await askClient.ask(
       { question: question.text, language: selectLanguage(state) },
-      isSubscriber ? state.entitlement.token : null,
+      plan === "subscribed" ? state.entitlement.token : null,
     );
-
-    const { chat, entitlement } = store.getState();
-    const wasCleared = !chat.some(({ id }) => id === question.id);
-    if (wasCleared) return null;
-
+    if (!isInChat(question)) return null;
     if (result.status !== "answered") {
       mark(question, result.status === "offline" ? "queued" : "failed");
       return result.status === "overLimit" ? "overLimit" : null;
     }
 
-    store.setState({
-      chat: withAnswer(
-        chat,
-        question.id,
-        newMessage("bot", result.answer, "sent"),
-      ),
-    });
-    if (!isSubscriber && !isUrgent(question.text)) {
+    const { chat, entitlement } = store.getState();
+    const answer = newMessage("bot", result.answer, "sent");
+    store.setState({ chat: withAnswer(chat, question.id, answer) });
+    if (plan === "trial" && !needsHelpCard(question.text, answer.text)) {
       const freeQuestionsUsed = entitlement.freeQuestionsUsed + 1;
       store.setState({ entitlement: { ...entitlement, freeQuestionsUsed } });
     }
     return null;
   }
 
-  /** An urgent question has its help card, and never leads to the Paywall. */
+  /** An urgent question waits its turn, and never leads to the Paywall. */
   async function sendQuestion(question: AskMessage): Promise<AskObstacle> {
-    const obstacle = await send(question);
-    return isUrgent(question.text) ? null : obstacle;
+    const urgent = isUrgent(question.text);
+    const obstacle = obstacleNow();
+    if (obstacle && !urgent) return obstacle;
+
+    if (isInChat(question)) {
+      mark(question, "sending");
+    } else {
+      store.setState(({ chat }) => ({
+        chat: withQuestion(chat, question),
+        draft: "",
+      }));
+    }
+    const outcome = await oneAtATime.runExclusive(() => deliver(question));
+    return urgent ? null : outcome;
   }
 
   return {
@@ -80,16 +92,7 @@ export function createAskActions(store: Store, askClient: AskClient) {
           ? "tooLong"
           : "blank";
       }
-      const obstacle = obstacleNow();
-      if (obstacle && !isUrgent(parsed.output)) return obstacle;
-
-      // It counts as failed, and so can be retried, until it is on its way.
-      const question = newMessage("user", parsed.output, "failed");
-      store.setState(({ chat }) => ({
-        chat: withQuestion(chat, question),
-        draft: "",
-      }));
-      return sendQuestion(question);
+      return sendQuestion(newMessage("user", parsed.output, "sending"));
     },
 
     sendQuestion,

@@ -13,26 +13,29 @@ type Props = {
 
 export function Conversation({ onRetry, onLatestReplyAt }: Props) {
   const { t } = useTranslation(["ask", "help"]);
-  const chat = useSelect((state) => state.chat);
-  const latest = chat.at(-1);
+  const exchanges = exchangesIn(useSelect((state) => state.chat));
+  const latest = exchanges.at(-1);
 
-  useAnnounceChange(latest?.role === "bot" ? latest.text : undefined);
+  // One announcement for each change, as a second would cut the first short.
+  function spokenReply({ text, status }: AskMessage) {
+    if (isUrgent(text)) return t("help:tellAnAdult");
+    return status === "sent" ? undefined : t(status);
+  }
   useAnnounceChange(
-    latest?.role === "user" && isUrgent(latest.text)
-      ? t("help:tellAnAdult")
-      : undefined,
+    latest && (latest.answer?.text ?? spokenReply(latest.question)),
+    latest?.question.id,
   );
 
   if (!latest)
     return <BunnyGreeting title={t("empty.title")} text={t("empty.text")} />;
 
-  return exchangesIn(chat).map(({ question, answer }, index, all) => (
+  return exchanges.map(({ question, answer }) => (
     <Exchange
       key={question.id}
       question={question}
       answer={answer}
       onRetry={() => onRetry(question)}
-      onReplyAt={index === all.length - 1 ? onLatestReplyAt : undefined}
+      onReplyAt={question === latest.question ? onLatestReplyAt : undefined}
     />
   ));
 }

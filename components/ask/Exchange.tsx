@@ -6,10 +6,9 @@ import { Bunny } from "@/components/bunny/Bunny";
 import { HelpCard } from "@/components/help/HelpCard";
 import { Button } from "@/components/ui/Button";
 import { QuietText } from "@/components/ui/Text";
-import { useAnnounceChange } from "@/hooks/useAnnounceChange";
 import { useSelect } from "@/hooks/useApp";
 import type { AskMessage } from "@/services/chat";
-import { isUrgent } from "@/services/urgentTopics";
+import { needsHelpCard } from "@/services/urgentAnswer";
 import { selectAccess } from "@/stores/selectors";
 
 type Props = {
@@ -28,7 +27,10 @@ export function Exchange({
   onReplyAt,
 }: Props) {
   const { mayAsk } = useSelect(selectAccess);
-  const urgent = useMemo(() => isUrgent(text), [text]);
+  const urgent = useMemo(
+    () => needsHelpCard(text, answer?.text),
+    [text, answer],
+  );
 
   return (
     <>
@@ -53,7 +55,6 @@ function Progress({
   onRetry: () => void;
 }) {
   const { t } = useTranslation(["ask", "common"]);
-  useAnnounceChange(status === "sent" ? undefined : t(status));
 
   switch (status) {
     case "sent":

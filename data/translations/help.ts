@@ -20,11 +20,11 @@ export const help = translated({
   },
   nb: {
     title: "Trenger du hjelp nå?",
-    tellAnAdult: "Si fra til en voksen du stoler på nå",
+    tellAnAdult: "Si fra nå til en voksen du stoler på",
     who: "En forelder, en lærer eller helsesykepleieren. Hvis én ikke hører på deg, så si det til en annen. Det er ikke din skyld, og du fortjener hjelp.",
     onlyAComputer: "Bloom er en datamaskin og kan ikke sende hjelp.",
     emergencyPrompt:
-      "Er du i fare eller føler deg veldig syk, så ring nødnummeret der du er (112 i Europa).",
+      "Er du i fare eller føler deg veldig syk, så ring nødnummeret der du er (i Norge: 113 for ambulanse, 112 for politi).",
     line: {
       emergency: "Nødnummer",
       ambulance: "Ambulanse",

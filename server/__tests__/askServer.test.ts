@@ -146,7 +146,7 @@ test("an error that quotes the question is not logged", async () => {
 
 test.each([
   ["en", /^Tell a trusted adult now\..*emergency number/],
-  ["nb", /^Si fra til en voksen du stoler på nå\..*nødnummeret/],
+  ["nb", /^Si fra nå til en voksen du stoler på\..*113 for ambulanse/],
   ["da", /^Sig det nu til en voksen, du stoler på\..*alarmnummeret/],
 ])(
   "in %s, an urgent answer points to help although the model did not",

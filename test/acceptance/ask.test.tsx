@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { SECOND } from "@/constants/time";
 import { fakeBilling } from "@/dev/fakeBilling";
 import { button, heading, openApp, restart, tap, text } from "@/test/app";
@@ -143,6 +144,15 @@ describe("as a subscriber", () => {
     expect(swimAnswer()).toBeOnTheScreen();
   });
 
+  test("an urgent question is sent once the one before it is answered", async () => {
+    const answer = holdNextCall(fetch);
+    await ask(SWIM);
+    await ask("i feel faint");
+    expect(fetch).toHaveBeenCalledTimes(1);
+    await answer();
+    expect(text(/I'm glad you told me/)).toBeOnTheScreen();
+  });
+
   test("the store's token travels in the header", async () => {
     await ask(SWIM);
     expect(fetch.mock.lastCall[1].headers.Authorization).toBe(
@@ -194,6 +204,29 @@ describe("an urgent question", () => {
     await ask(SWIM);
     await ask(URGENT);
     expect(helpCard()).toBeOnTheScreen();
+  });
+
+  test("is announced each time, with nothing to cut it short", async () => {
+    goOffline();
+    await openApp("/ask");
+    await ask(URGENT);
+    await ask(URGENT);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ["Tell a trusted adult now"],
+      ["Tell a trusted adult now"],
+    ]);
+  });
+
+  test("that only the model notices is treated alike", async () => {
+    goOnline({
+      provider: { answer: async () => ({ text: "Oh.", urgent: true }) },
+    });
+    await openApp("/ask");
+    await ask("I wrote letters to everyone");
+    expect(helpCard()).toBeOnTheScreen();
+    expect(await storedData("entitlement")).toMatchObject({
+      freeQuestionsUsed: 0,
+    });
   });
 
   test("does not use the free question up", async () => {
