@@ -25,15 +25,23 @@ const KINDS: readonly Kind[] = [
 
 const keyOf = (kind: Kind) => `petalhop.${kind}`;
 
-/** Reads all or nothing: with one key unreadable, the app must not open. */
-export async function readSavedData(): Promise<Reading> {
+/**
+ * Reads all or nothing: with one key unreadable, the app must not open. After
+ * failing to read a key, iOS reports it as absent, so pass the same `seenKeys`
+ * to each retry.
+ */
+export async function readSavedData(
+  seenKeys = new Set<string>(),
+): Promise<Reading> {
   try {
+    for (const key of await AsyncStorage.getAllKeys()) seenKeys.add(key);
     const stored = new Map(await AsyncStorage.multiGet(KINDS.map(keyOf)));
     const found: Record<Kind, unknown> = { ...NOTHING_SAVED };
 
     for (const kind of KINDS) {
+      if (!seenKeys.has(keyOf(kind))) continue;
       const json = stored.get(keyOf(kind));
-      if (typeof json !== "string") continue;
+      if (!json) return { status: "unreadable" };
       const { version, data } = v.parse(envelopeSchema, JSON.parse(json));
       if (version > FORMAT_VERSION) return { status: "newerVersion" };
       found[kind] = data;

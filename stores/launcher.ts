@@ -20,6 +20,7 @@ export type Launcher = ReturnType<typeof createLauncher>;
 export function createLauncher(platform: PlatformParts) {
   const launch = createStore<Launch>(() => ({ status: "closed" }));
   const mutex = new Mutex();
+  const seenKeys = new Set<string>();
 
   function closeThen(next: () => Promise<Launch>): Promise<void> {
     return mutex.runExclusive(async () => {
@@ -31,12 +32,13 @@ export function createLauncher(platform: PlatformParts) {
   }
 
   async function read(): Promise<Launch> {
-    const reading = await readSavedData();
+    const reading = await readSavedData(seenKeys);
     if (reading.status !== "read") return { status: reading.status };
     return { status: "running", app: runApp(reading.data, platform) };
   }
 
   async function eraseAndRead(): Promise<Launch> {
+    seenKeys.clear();
     try {
       await eraseSavedData();
       await platform.reminders.cancelAll();

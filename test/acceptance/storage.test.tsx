@@ -66,6 +66,14 @@ test("after a failed read, Try again opens her logs", async () => {
   expect(radio("Medium")).toBeChecked();
 });
 
+test("logs that vanish after a failed read are not taken for no logs", async () => {
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error("busy"));
+  await openApp("/", { logs: flows("M") });
+  await AsyncStorage.removeItem("petalhop.logs");
+  await tap("Try again");
+  expect(heading(UNREADABLE)).toBeOnTheScreen();
+});
+
 test("unreadable data can be erased, once she confirms", async () => {
   await AsyncStorage.setItem("petalhop.logs", "{");
   await launch();
