@@ -11,8 +11,13 @@ import type { Day } from "@/utils/days";
 
 export default function Welcome() {
   const { t } = useTranslation("welcome");
-  const { finishWelcome } = useActions();
+  const { finishWelcome, verifySubscription } = useActions();
   const [start, setStart] = useState<Day | null>(null);
+
+  function begin() {
+    finishWelcome(start);
+    verifySubscription();
+  }
 
   return (
     <Screen>
@@ -37,11 +42,7 @@ export default function Welcome() {
         text={t("trial.text")}
       />
       <StartQuestion start={start} onChange={setStart} />
-      <Button
-        look="filled"
-        label={t("start")}
-        onPress={() => finishWelcome(start)}
-      />
+      <Button look="filled" label={t("start")} onPress={begin} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export type StoreOutcome =
   | "nothingToRestore";
 
 export function createBillingActions(store: Store, billing: Billing) {
-  let answersTaken = 0;
+  let grants = 0;
 
   /** Records the store's answer. Returns whether she is subscribed. */
   function takeAnswer(subscription: Subscription | null): boolean {
@@ -27,8 +27,15 @@ export function createBillingActions(store: Store, billing: Billing) {
       state.now,
     );
     store.setState({ entitlement });
-    answersTaken += 1;
+    if (entitlement.subscribed) grants += 1;
     return entitlement.subscribed;
+  }
+
+  /** A slow answer must not undo a subscription that was granted meanwhile. */
+  async function awaitAnswer(asking: Promise<Subscription | null>) {
+    const grantsBefore = grants;
+    const subscription = await asking;
+    return grants > grantsBefore || takeAnswer(subscription);
   }
 
   return {
@@ -46,7 +53,7 @@ export function createBillingActions(store: Store, billing: Billing) {
 
     async restore(): Promise<StoreOutcome> {
       try {
-        return takeAnswer(await billing.restore())
+        return (await awaitAnswer(billing.restore()))
           ? "subscribed"
           : "nothingToRestore";
       } catch {
@@ -57,11 +64,8 @@ export function createBillingActions(store: Store, billing: Billing) {
     /** Skipped before Welcome ends, so that an erased phone stays empty. */
     async verifySubscription(): Promise<void> {
       if (!selectOnboarded(store.getState())) return;
-      const takenBefore = answersTaken;
       try {
-        const subscription = await billing.getEntitlement();
-        // A slow answer must not undo a purchase that was made meanwhile.
-        if (answersTaken === takenBefore) takeAnswer(subscription);
+        await awaitAnswer(billing.getEntitlement());
       } catch {
         // The store cannot be reached, so its last answer stands.
       }

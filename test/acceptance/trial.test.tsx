@@ -4,6 +4,7 @@ import {
   button,
   choose,
   heading,
+  launch,
   openApp,
   radio,
   restart,
@@ -74,6 +75,24 @@ test("a slow answer at launch does not undo a purchase", async () => {
   expect(subscribed()).toBeOnTheScreen();
 });
 
+test("a slow Restore does not undo a purchase", async () => {
+  const answer = holdNextCall(jest.spyOn(fakeBilling, "restore"), () => null);
+  await openApp("/settings", dayFour);
+  await tap("Restore");
+  await tap("About the subscription");
+  await tap(/^Weekly/);
+  await answer();
+  expect(subscribed()).toBeOnTheScreen();
+});
+
+test("a subscriber who reinstalls is not asked to buy again", async () => {
+  await fakeBilling.purchase("weekly");
+  await launch();
+  await tap("Let's start");
+  await tap("Settings");
+  expect(subscribed()).toBeOnTheScreen();
+});
+
 describe("with a weekly subscription", () => {
   const expiresAt = Date.parse("2027-01-11T12:00+01:00");
 
@@ -108,9 +127,11 @@ describe("with a weekly subscription", () => {
   test("Restore after Erase brings it back", async () => {
     await tap("Erase all data");
     await tap("Yes, erase everything");
+    await setStoreMode("unreachable");
     await tap("Let's start");
     await tap("Settings");
     expect(subscribed()).toBeNull();
+    await setStoreMode("succeed");
     await tap("Restore");
     expect(subscribed()).toBeOnTheScreen();
   });
