@@ -1,6 +1,11 @@
 import { use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -25,6 +30,9 @@ export function ConfirmDialog({
   onCancel,
 }: Props) {
   const { t } = useTranslation();
+  // In points, because on iOS Paper applies a percentage twice.
+  const { width, height } = useWindowDimensions();
+  const size = { width: Math.min(width - 32, 400), maxHeight: height * 0.8 };
   const setOpen = use(DialogOpenContext);
 
   useEffect(() => {
@@ -41,7 +49,7 @@ export function ConfirmDialog({
         overlayAccessibilityLabel={t("close")}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView style={styles.scroll}>
+        <ScrollView style={[styles.scroll, size]}>
           <Card title={title} style={styles.card}>
             <QuietText>{text}</QuietText>
             <Button label={confirmLabel} onPress={onConfirm} />
@@ -56,9 +64,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: "center",
-    width: "88%",
-    maxWidth: 400,
-    maxHeight: "90%",
     borderRadius: CARD_RADIUS,
   },
   scroll: { flexGrow: 0, borderRadius: CARD_RADIUS },
