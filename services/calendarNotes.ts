@@ -27,8 +27,8 @@ export function careReason(
 ): "longGap" | "longPeriod" | null {
   const latest = periods.at(-1);
   if (!latest) return null;
-  if (latest.periodDays > MOST_USUAL_PERIOD_DAYS) return "longPeriod";
   if (daysFrom(latest.start, today) >= LONG_GAP_DAYS) return "longGap";
+  if (latest.periodDays > MOST_USUAL_PERIOD_DAYS) return "longPeriod";
   return null;
 }
 

@@ -37,6 +37,7 @@ test.each([
   ["7 period days", "MMMMMMM SS", "2027-01-20", null],
   ["8 period days", "MMMMMMMM", "2027-01-20", "longPeriod"],
   ["89 days since the start", "M", "2027-04-03", null],
+  ["90 days since a long period", "MMMMMMMM", "2027-04-04", "longGap"],
   ["90 days since the start", "M", "2027-04-04", "longGap"],
 ])("the care note with %s", (_, pattern, today, reason) => {
   expect(careReason(findPeriods(flows(pattern)), today)).toBe(reason);
