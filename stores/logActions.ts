@@ -56,14 +56,16 @@ export function changeLogs(
 ): LogResult {
   const state = stateNow(store);
   const { now, today } = state;
-  if (days.some((day) => day > today)) return "futureDay";
+  const result = isBlank(change) ? "removed" : "logged";
+  // Travel or a wrong clock can leave a log in the future. It can be removed.
+  if (result === "logged" && days.some((day) => day > today))
+    return "futureDay";
   if (!selectAccess(state).mayLog) return "needsSubscription";
 
   const logs = days.reduce(
     (all, day) => withChange(all, day, change, now),
     state.logs,
   );
-  const result = isBlank(change) ? "removed" : "logged";
   const streak =
     result === "logged" &&
     days.includes(today) &&

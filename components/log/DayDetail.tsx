@@ -29,6 +29,9 @@ export function DayDetail({
   const { t } = useTranslation("log");
   const title = useSelect(selectDateWording).dayTitle(day);
   const { isFuture, guess } = useSelect((state) => selectMarks(state, day));
+  const hasLog = useSelect((state) => selectLog(state, day) !== undefined);
+  const { clearDay } = useActions();
+  const respond = useLogFeedback();
   useAnnounceChange(title);
 
   return (
@@ -58,6 +61,9 @@ export function DayDetail({
       ) : (
         <DayEditor day={day} />
       )}
+      {hasLog && (
+        <Button label={t("clear")} onPress={() => respond(clearDay(day))} />
+      )}
     </Screen>
   );
 }
@@ -65,10 +71,7 @@ export function DayDetail({
 function DayEditor({ day }: { day: Day }) {
   const { t } = useTranslation("log");
   const periodDay = useSelect((state) => selectPeriodDay(state, day));
-  const hasLog = useSelect((state) => selectLog(state, day) !== undefined);
   const { mayLog } = useSelect(selectAccess);
-  const { clearDay } = useActions();
-  const respond = useLogFeedback();
 
   return (
     <>
@@ -81,9 +84,6 @@ function DayEditor({ day }: { day: Day }) {
       <Card>
         <LogControls day={day} />
       </Card>
-      {hasLog && (
-        <Button label={t("clear")} onPress={() => respond(clearDay(day))} />
-      )}
     </>
   );
 }

@@ -27,6 +27,10 @@ test("travel back into yesterday does not break it", () => {
   expect(streakOn("2026-12-30", streak)).toBe(4);
 });
 
+test("a clock that was once set months ahead does not freeze it", () => {
+  expect(extendStreak("2026-06-01", streak)).toMatchObject({ current: 1 });
+});
+
 test("only the four milestones get the full shower", () => {
   const lengths = Array.from({ length: 100 }, (_, index) => index + 1);
   expect(

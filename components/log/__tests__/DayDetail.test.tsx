@@ -72,6 +72,12 @@ test("a future day opens without log buttons", async () => {
   expect(screen.queryAllByRole("radio")).toEqual([]);
 });
 
+test("a log that a wrong clock left in the future can be cleared", async () => {
+  await openApp("/day/2027-06-01", { logs: flows("M", "2027-06-01") });
+  await tap("Clear this day");
+  expect(await storedData("logs")).toEqual([]);
+});
+
 test("closing returns to the month she was looking at, up to date", async () => {
   await openApp("/calendar");
   await tap("Previous month");
