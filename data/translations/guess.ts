@@ -77,7 +77,7 @@ export const guess = translated({
       older: "Tæller ikke, for Bloom bruger de seneste seks",
     },
     kit: {
-      title: "Hav en lille pung i tasken",
+      title: "Tag en lille toilettaske med",
       text: "Menstruationen kommer tit uden for prikkerne. Med et bind og ekstra trusser er du klar alle dage.",
     },
     forgot: {

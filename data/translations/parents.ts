@@ -34,7 +34,7 @@ export const parents = translated({
     },
     sent: {
       title: "Dette forlater telefonen",
-      text: "Når barnet bruker Spør Bloom, sendes spørsmålet og appens språk til serveren vår, som gir dem videre til en KI-modell. For abonnenter følger også butikkens kjøpsbevis med, for å telle de 50 spørsmålene per dag. Som alle servere ser vår telefonens internettadresse. Den tar ikke vare på adresser eller spørsmål. Kjøp går gjennom appbutikken.",
+      text: "Når barnet bruker Spør Bloom, sendes spørsmålet og appens språk til serveren vår, som gir dem videre til en KI-modell. For abonnenter følger også butikkens kjøpsbevis med, for å telle de 50 spørsmålene per dag. Serveren vår ser telefonens internettadresse, slik alle servere gjør. Den tar ikke vare på adresser eller spørsmål. Kjøp går gjennom appbutikken.",
     },
     answers: {
       title: "KI-svar kan være feil",
@@ -58,7 +58,7 @@ export const parents = translated({
     },
     sent: {
       title: "Dette forlader telefonen",
-      text: "Når dit barn bruger Spørg Bloom, sendes spørgsmålet og appens sprog til vores server, som giver dem videre til en AI-model. For abonnenter følger butikkens købsbevis også med, så de 50 spørgsmål om dagen kan tælles. Som alle servere ser vores telefonens internetadresse. Den gemmer hverken adresser eller spørgsmål. Køb går gennem appbutikken.",
+      text: "Når dit barn bruger Spørg Bloom, sendes spørgsmålet og appens sprog til vores server, som giver dem videre til en AI-model. For abonnenter følger butikkens købsbevis også med, så de 50 spørgsmål om dagen kan tælles. Vores server ser telefonens internetadresse, som alle servere gør. Den gemmer hverken adresser eller spørgsmål. Køb går gennem appbutikken.",
     },
     answers: {
       title: "AI-svar kan være forkerte",
