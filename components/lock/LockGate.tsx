@@ -24,7 +24,7 @@ export function LockGate({ children }: PropsWithChildren) {
       </View>
       {covered && (
         <View style={[styles.cover, { backgroundColor: colors.background }]}>
-          <Bunny width={120} mood="sleepy" />
+          <Bunny width={120} mood="sleepy" label="Petalhop" />
         </View>
       )}
       {hasCode && Platform.OS === "android" && <BlankInRecentApps />}

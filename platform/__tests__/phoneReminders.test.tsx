@@ -6,6 +6,7 @@ jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -43,6 +44,13 @@ test("notifications switched off in the phone's settings count as denied", async
     granted: true,
   });
   expect(await reminders.hasPermission()).toBe(false);
+});
+
+test("a reminder is cancelled by its id", async () => {
+  await reminders.cancel("id");
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(
+    "id",
+  );
 });
 
 test("cancelling all also removes a reminder that is showing", async () => {

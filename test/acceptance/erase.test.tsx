@@ -47,6 +47,12 @@ test("nothing of hers comes back with a restart", async () => {
   expect(platform.reminders.scheduled).toEqual([]);
 });
 
+test("Erase also takes away a reminder that is already showing", async () => {
+  const cancelAll = jest.spyOn(platform.reminders, "cancelAll");
+  await confirm();
+  expect(cancelAll).toHaveBeenCalled();
+});
+
 test("a screen reader cannot reach Settings behind the question", () => {
   expect(heading("Erase everything?")).toBeOnTheScreen();
   expect(heading("Settings")).toBeNull();

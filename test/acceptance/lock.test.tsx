@@ -9,6 +9,7 @@ import {
   enterCode,
   heading,
   openApp,
+  picture,
   restart,
   tap,
   text,
@@ -122,6 +123,7 @@ describe("once unlocked", () => {
 
   test("the app covers itself while it is not active", async () => {
     await appBecomes("inactive");
+    expect(picture("Petalhop")).toBeOnTheScreen();
     expect(heading("Today")).toBeNull();
   });
 

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
+import * as SplashScreen from "expo-splash-screen";
 import {
   choose,
   heading,
@@ -13,6 +14,8 @@ import {
 import { flows } from "@/test/logs";
 import { awayFor, holdNextCall, storedData, wholeStorage } from "@/test/phone";
 
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
+
 const UNREADABLE = "Bloom can't open your logs";
 const UNSAVED = /isn't saved yet/;
 const version1 = (data) => JSON.stringify({ version: 1, data });
@@ -23,6 +26,14 @@ test("nothing is shown until storage has been read", async () => {
   expect(screen.queryAllByText(/./)).toEqual([]);
   await finishReading();
   expect(heading("Hi, I'm Bloom!")).toBeOnTheScreen();
+});
+
+test("the splash screen stays until storage has been read", async () => {
+  const finishReading = holdNextCall(AsyncStorage.multiGet);
+  await launch();
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+  await finishReading();
+  expect(SplashScreen.hide).toHaveBeenCalled();
 });
 
 test.each([

@@ -29,6 +29,13 @@ test("a first log makes a prediction that survives a reload", async ({
   await expect(heading(page, "Early cycles can be irregular")).toBeVisible();
 });
 
+test("a Monday stands under its name in the grid", async ({ page }) => {
+  await openTab(page, "Calendar");
+  const name = await page.getByText("Mon", { exact: true }).boundingBox();
+  const day = await page.getByLabel(/^Monday,? 11 January/).boundingBox();
+  expect(day.x).toBeCloseTo(name.x, 0);
+});
+
 test("a second question is answered after a purchase on the Paywall", async ({
   page,
 }) => {
