@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { CodeCheck } from "@/components/lock/CodeCheck";
+import { leaveScreen } from "@/components/ui/leaveScreen";
 import { Screen } from "@/components/ui/Screen";
 import { TitleBar } from "@/components/ui/TitleBar";
 import { useActions } from "@/hooks/useApp";
@@ -11,7 +11,7 @@ export default function RemoveCodeScreen() {
 
   function remove() {
     removeCode();
-    router.back();
+    leaveScreen();
   }
 
   return (

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CodeCheck } from "@/components/lock/CodeCheck";
 import { NewCode } from "@/components/lock/NewCode";
+import { leaveScreen } from "@/components/ui/leaveScreen";
 import { Screen } from "@/components/ui/Screen";
 import { TitleBar } from "@/components/ui/TitleBar";
 import { useActions, useSelect } from "@/hooks/useApp";
@@ -16,7 +16,7 @@ export default function SetCodeScreen() {
 
   async function save(code: string) {
     await setCode(code);
-    router.back();
+    leaveScreen();
   }
 
   return (

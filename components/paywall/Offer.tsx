@@ -1,10 +1,11 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { BunnyGreeting } from "@/components/bunny/BunnyGreeting";
 import { Benefits } from "@/components/paywall/Benefits";
 import { Plans } from "@/components/paywall/Plans";
 import { Button } from "@/components/ui/Button";
+import { leaveScreen } from "@/components/ui/leaveScreen";
 import { Message } from "@/components/ui/Message";
 import { Note } from "@/components/ui/Note";
 import { QuietText } from "@/components/ui/Text";
@@ -21,7 +22,7 @@ export function Offer() {
 
   useFocusEffect(
     useCallback(() => {
-      if (plan === "subscribed") router.back();
+      if (plan === "subscribed") leaveScreen();
     }, [plan]),
   );
 

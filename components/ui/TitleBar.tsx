@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
+import { leaveScreen } from "@/components/ui/leaveScreen";
 import { Heading } from "@/components/ui/Text";
 
 type Props = {
@@ -19,7 +19,7 @@ const MOST_TITLE_GROWTH = 1.4;
 export function TitleBar({
   title,
   exit,
-  onExit = router.back,
+  onExit = leaveScreen,
   children,
 }: Props) {
   const { t } = useTranslation();

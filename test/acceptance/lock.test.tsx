@@ -156,6 +156,14 @@ test("a link that arrives later shows nothing while it is locked", async () => {
   expect(privateWords()).toEqual([]);
 });
 
+test("a day linked to while locked can be closed after unlocking", async () => {
+  await openApp("/", locked);
+  await act(async () => router.navigate("/day/2027-01-04"));
+  await enterCode(CODE);
+  await tap("Close");
+  expect(heading("Today")).toBeOnTheScreen();
+});
+
 describe("Forgot code", () => {
   async function confirmWith(word) {
     await typeInto("Type RESET to erase everything", word);
