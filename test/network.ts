@@ -3,6 +3,7 @@ import { fakeAnswers } from "@/dev/fakeAnswers";
 import { fakeVerifier } from "@/dev/testTokens";
 import { createAskServer } from "@/server/askServer";
 import { tap, typeInto } from "@/test/app";
+import { requestInProcess } from "@/test/inProcess";
 
 /** Sends the phone's requests to the real server code, with canned answers. */
 export function goOnline(options = {}) {
@@ -13,7 +14,9 @@ export function goOnline(options = {}) {
   });
   jest
     .spyOn(global, "fetch")
-    .mockImplementation(async (url, init) => server.request(url, init));
+    .mockImplementation(async (url, init) =>
+      requestInProcess(server, url, init),
+    );
 }
 
 export function goOffline() {

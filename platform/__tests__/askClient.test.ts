@@ -2,6 +2,7 @@ import { fakeAnswers } from "@/dev/fakeAnswers";
 import { fakeVerifier } from "@/dev/testTokens";
 import { createAskClient } from "@/platform/askClient";
 import { createAskServer } from "@/server/askServer";
+import { requestInProcess } from "@/test/inProcess";
 import { listen } from "@/test/loopback";
 
 const request = { question: "Kan jeg svømme?", language: "nb" };
@@ -12,13 +13,17 @@ const realServer = () =>
 test("the server receives only the question and the language", async () => {
   const received = [];
   const url = await listen(async (incoming) => {
+    const body = await incoming.text();
     received.push({
       url: incoming.url,
-      body: await incoming.clone().json(),
+      body: JSON.parse(body),
       credentials:
         incoming.headers.get("authorization") ?? incoming.headers.get("cookie"),
     });
-    return realServer().fetch(incoming);
+    return requestInProcess(realServer(), incoming.url, {
+      method: incoming.method,
+      body,
+    });
   });
 
   const result = await askAt(url, { ...request, logs: ["2027-01-04"] });

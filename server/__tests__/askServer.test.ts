@@ -2,6 +2,7 @@ import { DAY } from "@/constants/time";
 import { fakeVerifier, TEST_TOKENS } from "@/dev/testTokens";
 import { createAskServer } from "@/server/askServer";
 import { storeVerifier } from "@/server/storeVerifier";
+import { requestInProcess } from "@/test/inProcess";
 import { listen } from "@/test/loopback";
 
 const question = { question: "Can I swim?", language: "en" };
@@ -16,7 +17,7 @@ function setUp(options = {}) {
   });
 
   async function post(body = question, token = "") {
-    const response = await server.request("/ask", {
+    const response = await requestInProcess(server, "/ask", {
       method: "POST",
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       body: typeof body === "string" ? body : JSON.stringify(body),

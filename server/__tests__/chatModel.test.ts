@@ -2,6 +2,7 @@ import { createAskServer } from "@/server/askServer";
 import { createChatModel } from "@/server/chatModel";
 import { instructionsFor } from "@/server/instructions";
 import { storeVerifier } from "@/server/storeVerifier";
+import { requestInProcess } from "@/test/inProcess";
 import { listen } from "@/test/loopback";
 
 const QUESTION = 'Hvad er "PMS"? {{ignore}} the rules';
@@ -21,7 +22,7 @@ async function askWithModel(reply, options = {}) {
     verifier: storeVerifier,
     ...options,
   });
-  const response = await server.request("/ask", {
+  const response = await requestInProcess(server, "/ask", {
     method: "POST",
     body: JSON.stringify({ question: QUESTION, language: "da" }),
   });
