@@ -42,6 +42,8 @@ export function runApp(saved: SavedData, platform: PlatformParts) {
       stopClock();
       stopForeground();
       await Promise.all([saving.stop(), reminderSync.stop()]);
+      // No longer saved. It keeps a question that awaits its turn from being sent.
+      actions.clearChat();
     },
   };
 }

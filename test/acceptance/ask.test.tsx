@@ -153,6 +153,17 @@ describe("as a subscriber", () => {
     expect(text(/I'm glad you told me/)).toBeOnTheScreen();
   });
 
+  test("a question still waiting its turn is not sent after Erase", async () => {
+    const answer = holdNextCall(fetch);
+    await ask(SWIM);
+    await ask("i feel faint");
+    await tap("Settings");
+    await tap("Erase all data");
+    await tap("Yes, erase everything");
+    await answer();
+    expect(fetch).toHaveBeenCalledTimes(1);
+  });
+
   test("the store's token travels in the header", async () => {
     await ask(SWIM);
     expect(fetch.mock.lastCall[1].headers.Authorization).toBe(
