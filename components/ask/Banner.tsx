@@ -14,5 +14,5 @@ export function Banner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: 16, paddingVertical: 8 },
+  banner: { marginTop: "auto", borderRadius: 16, paddingVertical: 8 },
 });
