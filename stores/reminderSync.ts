@@ -1,7 +1,11 @@
 import type { ReminderScheduler } from "@/platform/reminderScheduler";
 import { translators } from "@/services/translators";
 import { type Follower, follow } from "@/stores/follow";
-import { selectLanguage, selectReminderPlan } from "@/stores/selectors";
+import {
+  selectLanguage,
+  selectPrediction,
+  selectReminderPlan,
+} from "@/stores/selectors";
 import {
   changeSettings,
   type State,
@@ -40,18 +44,23 @@ export function keepReminderInStep(
     store.setState({ reminderProblem: null });
   }
 
+  // Kept, because asking the selectors about the earlier state would redo their work.
+  let guess = selectPrediction(store.getState())?.nextStart;
+
+  /** Coming to the foreground covers a new time zone and a lost permission. */
+  function affectsReminder(state: State, before: State): boolean {
+    const guessBefore = guess;
+    guess = selectPrediction(state)?.nextStart;
+    return (
+      guess !== guessBefore ||
+      state.settings !== before.settings ||
+      (state.inForeground && !before.inForeground)
+    );
+  }
+
   const follower = follow(store, affectsReminder, () =>
     sync().catch(() => store.setState({ reminderProblem: "failed" })),
   );
   follower.run();
   return follower;
-}
-
-/** Coming to the foreground covers a new time zone and a lost permission. */
-function affectsReminder(state: State, before: State): boolean {
-  return (
-    state.logs !== before.logs ||
-    state.settings !== before.settings ||
-    (state.inForeground && !before.inForeground)
-  );
 }

@@ -82,6 +82,13 @@ test("clearing the only start cancels it", async () => {
   expect(dueTimes()).toEqual([]);
 });
 
+test("a log that leaves the guess alone does not reschedule it", async () => {
+  await openApp("/", on);
+  const schedule = jest.spyOn(platform.reminders, "schedule");
+  await choose("Calm");
+  expect(schedule).not.toHaveBeenCalled();
+});
+
 test("turning it off cancels it", async () => {
   await openApp("/settings", on);
   await switchTo(false);
