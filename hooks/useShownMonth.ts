@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useSelect } from "@/hooks/useApp";
 import { type Month, monthOf } from "@/utils/days";
 
@@ -7,10 +7,11 @@ export function useShownMonth() {
   const thisMonth = useSelect((state) => monthOf(state.today));
   const [turnedTo, setTurnedTo] = useState<Month | null>(null);
 
-  return {
-    thisMonth,
-    month: turnedTo ?? thisMonth,
-    showMonth: (month: Month) =>
-      setTurnedTo(month === thisMonth ? null : month),
-  };
+  // Stable, so that a redraw in mid-swipe keeps the grid's gesture.
+  const showMonth = useCallback(
+    (month: Month) => setTurnedTo(month === thisMonth ? null : month),
+    [thisMonth],
+  );
+
+  return { thisMonth, month: turnedTo ?? thisMonth, showMonth };
 }
