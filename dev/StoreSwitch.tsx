@@ -12,13 +12,17 @@ import {
 /** A strip under Settings and the Paywall. Each tap tells the test store to behave the next way. */
 export function StoreSwitch() {
   const pathname = usePathname();
+  if (pathname !== "/settings" && pathname !== "/paywall") return null;
+  // A purchase can change the mode, so each screen reads it afresh.
+  return <Strip key={pathname} />;
+}
+
+function Strip() {
   const [mode, setMode] = useState<StoreMode>("succeed");
 
   useEffect(() => {
     getStoreMode().then(setMode);
   }, []);
-
-  if (pathname !== "/settings" && pathname !== "/paywall") return null;
 
   async function chooseNext() {
     const next = STORE_MODES[STORE_MODES.indexOf(mode) + 1] ?? STORE_MODES[0];
