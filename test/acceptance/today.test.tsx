@@ -67,14 +67,22 @@ test("the bunny goes from sleepy through cheering to happy", async () => {
   expect(picture("Bloom the bunny is happy")).toBeOnTheScreen();
 });
 
-test("long after the window, Today is calm and counts nothing", async () => {
-  await openApp("/", { now: "2027-03-19T12:00", logs: starts("2027-01-04") });
-  expect(
-    text(
-      "Bloom guessed around 1 February. Longer gaps are common in the first years.",
-    ),
-  ).toBeOnTheScreen();
-  expect(text(/-\d|late|overdue|missed/i)).toBeNull();
+describe("long after the window", () => {
+  beforeEach(async () => {
+    await openApp("/", { now: "2027-03-19T12:00", logs: starts("2027-01-04") });
+  });
+
+  test("Today says that longer gaps are common", () => {
+    expect(
+      text(
+        "Bloom guessed around 1 February. Longer gaps are common in the first years.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test("Today shows nothing alarming", () => {
+    expect(text(/-\d|late|overdue|missed/i)).toBeNull();
+  });
 });
 
 test("after a night in the background, a tap logs the new day", async () => {
