@@ -1,4 +1,4 @@
-import { useNavigation, useRouter } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import type { AskObstacle } from "@/stores/askActions";
@@ -10,7 +10,6 @@ export type AskProblem = Exclude<
 
 /** Answers a try at sending: with a problem to show, or with the Paywall. */
 export function useAskFeedback() {
-  const router = useRouter();
   const navigation = useNavigation();
   const [problem, setProblem] = useState<AskProblem>(null);
 

@@ -35,10 +35,10 @@ const signs = memoizeOne(() =>
  * of the app's languages. A word list: it can miss, and errs towards yes.
  */
 export function isUrgent(question: string): boolean {
-  const words = ` ${standardise(question.replace(/[*~]/g, ""))} `.replace(
-    HARMLESS,
-    " -",
-  );
+  // In a question, `*` and `~` are decoration rather than wildcards.
+  const plain = standardise(question.replace(/[*~]/g, ""));
+  // The dash keeps the words around a harmless saying from joining up.
+  const words = ` ${plain} `.replace(HARMLESS, " -");
   return signs().some((sign) => sign.every((part) => part.test(words)));
 }
 

@@ -66,10 +66,8 @@ export function changeLogs(
     (all, day) => withChange(all, day, change, now),
     state.logs,
   );
-  const streak =
-    result === "logged" &&
-    days.includes(today) &&
-    extendStreak(today, state.streak);
+  const loggedToday = result === "logged" && days.includes(today);
+  const streak = loggedToday ? extendStreak(today, state.streak) : null;
 
   store.setState(
     streak ? { logs, streak, confetti: confettiFor(streak) } : { logs },
