@@ -29,7 +29,10 @@ export function HelpCard() {
           key={number}
           icon="phone-outline"
           look={kind === "talk" ? "outlined" : "filled"}
-          label={t("call", { name: name ?? t(`line.${kind}`), number })}
+          label={t("call", {
+            name: name ?? t(`line.${kind}`),
+            number: onOneLine(number),
+          })}
           onPress={() => call(number)}
         />
       ))}
@@ -37,4 +40,9 @@ export function HelpCard() {
       {callFailed && <Message text={t("cannotCall")} />}
     </Card>
   );
+}
+
+/** A number split over two lines could be dialled short. */
+function onOneLine(number: string): string {
+  return number.replace(/\D/g, "\u00a0");
 }

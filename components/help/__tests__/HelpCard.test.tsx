@@ -25,6 +25,13 @@ test.each([
   expect(Linking.openURL).toHaveBeenCalledWith(url);
 });
 
+test("a number cannot be split over two lines", async () => {
+  await openApp("/help");
+  expect(screen.getByText(/^Childline/).props.children).toContain(
+    "0800\u00a01111",
+  );
+});
+
 test("elsewhere it points to the local emergency number", async () => {
   phoneSpeaks("en-IN");
   await openApp("/help");
